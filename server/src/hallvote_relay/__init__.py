@@ -1,0 +1,1 @@
+"""Stores and forwards the end-to-end encrypted events of Hallvote groups."""

@@ -1,0 +1,1 @@
+"""Accounts, endpoints and scheduled jobs for the people who run the relay."""

@@ -1,0 +1,134 @@
+"""The JSON bodies of the relay's HTTP API."""
+
+import base64
+from enum import StrEnum
+from typing import Annotated, Literal, Self
+from uuid import UUID
+
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    PlainSerializer,
+    WithJsonSchema,
+    model_validator,
+)
+from pydantic.alias_generators import to_camel
+from pydantic.json_schema import SkipJsonSchema
+
+from hallvote_relay import limits
+
+
+class WireModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel, validate_by_name=True, serialize_by_alias=True, extra="forbid"
+    )
+
+
+class EventType(StrEnum):
+    GROUP_UPDATE = "group.update"
+    ADMIN_ADD = "admin.add"
+    CREDENTIAL_UPDATE = "credential.update"
+    POLL_UPSERT = "poll.upsert"
+    POLL_STATE = "poll.state"
+    POLL_RESULT = "poll.result"
+    VOTE = "vote"
+    VOTE_RECEIPT = "vote.receipt"
+
+
+def decode_base64(value: object) -> object:
+    return base64.b64decode(value, validate=True) if isinstance(value, str) else value
+
+
+def encode_base64(value: bytes) -> str:
+    return base64.b64encode(value).decode()
+
+
+def reject_receipt_type(types: list[EventType]) -> list[EventType]:
+    if EventType.VOTE_RECEIPT in types:
+        raise ValueError("vote.receipt is requested by vote id, not by type")
+    return types
+
+
+# Pydantic's Base64Bytes skips invalid characters instead of rejecting them.
+StrictBase64 = Annotated[
+    bytes,
+    BeforeValidator(decode_base64),
+    PlainSerializer(encode_base64),
+    WithJsonSchema({"type": "string", "contentEncoding": "base64"}),
+]
+SafeInteger = Annotated[int, Field(ge=0, le=limits.MAX_JSON_INTEGER)]
+TypeFilter = Annotated[
+    list[EventType],
+    Field(min_length=1, max_length=len(EventType), description="Any types but vote.receipt."),
+    AfterValidator(reject_receipt_type),
+]
+RequestedVoteIds = Annotated[list[UUID], Field(max_length=limits.MAX_VOTE_IDS_PER_QUERY)]
+ReceiptVoteIds = Annotated[
+    list[UUID], Field(min_length=1, max_length=limits.MAX_VOTE_IDS_PER_RECEIPT)
+]
+
+
+class Envelope(WireModel):
+    """An encrypted event. Its signature and author are inside `ciphertext`."""
+
+    v: Literal[1]
+    id: UUID
+    type: EventType
+    nonce: StrictBase64 = Field(description=f"{limits.NONCE_BYTES} bytes.")
+    ciphertext: StrictBase64 = Field(description=f"1 to {limits.MAX_CIPHERTEXT_BYTES} bytes.")
+    vote_ids: ReceiptVoteIds | SkipJsonSchema[None] = Field(
+        default=None,
+        exclude_if=lambda vote_ids: vote_ids is None,
+        description="Present on vote.receipt and on no other type.",
+    )
+
+    @model_validator(mode="after")
+    def check_lengths(self) -> Self:
+        if len(self.nonce) != limits.NONCE_BYTES:
+            raise ValueError(f"nonce has {len(self.nonce)} bytes, expected {limits.NONCE_BYTES}")
+        if not 1 <= len(self.ciphertext) <= limits.MAX_CIPHERTEXT_BYTES:
+            raise ValueError(
+                f"ciphertext has {len(self.ciphertext)} bytes, "
+                f"expected 1 to {limits.MAX_CIPHERTEXT_BYTES}"
+            )
+        return self
+
+    @model_validator(mode="after")
+    def check_vote_ids(self) -> Self:
+        if (self.type is EventType.VOTE_RECEIPT) != (self.vote_ids is not None):
+            raise ValueError("voteIds must be present on vote.receipt and on no other type")
+        return self
+
+
+class EventBatch(WireModel):
+    events: list[Envelope] = Field(min_length=1, max_length=limits.MAX_EVENTS_PER_BATCH)
+
+
+class BatchAck(WireModel):
+    """Every event of the batch is committed, by this request or an earlier one."""
+
+    epoch: UUID = Field(description="The epoch in which the events are stored.")
+
+
+class EventQuery(WireModel):
+    since: SafeInteger = 0
+    types: TypeFilter = [type_ for type_ in EventType if type_ is not EventType.VOTE_RECEIPT]
+
+
+class ReceiptQuery(WireModel):
+    since: SafeInteger
+    vote_ids: RequestedVoteIds
+
+
+class EventPage(WireModel):
+    events: list[Envelope] = Field(description="In the order in which they were committed.")
+    next_since: int = Field(description="The `since` of the next request with the same filter.")
+    has_more: bool
+    epoch: UUID | None = Field(
+        description="Null until the group's first upload. When it changes from one UUID to any "
+        "other value, the relay has lost the group's data: reset every cursor to 0, and upload "
+        "the control events and the icon again."
+    )

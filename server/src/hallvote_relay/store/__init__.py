@@ -1,0 +1,1 @@
+"""Reads and writes of groups, events and icons."""
