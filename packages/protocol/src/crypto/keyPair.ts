@@ -1,0 +1,19 @@
+import { ed25519 } from '@noble/curves/ed25519.js';
+import { fromHex, type Hex, toHex } from '../encoding/bytes';
+
+export const KEY_BYTES = 32;
+export const SIGNATURE_BYTES = 64;
+
+export interface KeyPair {
+	/** The Ed25519 private key of RFC 8032. */
+	seed: Hex;
+	publicKey: Hex;
+}
+
+export function createKeyPair(seed: Uint8Array): KeyPair {
+	return { seed: toHex(seed), publicKey: toHex(ed25519.getPublicKey(seed)) };
+}
+
+export function signMessage(keyPair: KeyPair, message: Uint8Array): Hex {
+	return toHex(ed25519.sign(message, fromHex(keyPair.seed)));
+}
