@@ -1,0 +1,4 @@
+export * from './api/dependencies';
+export * from './api/Engine';
+export * from './api/EngineError';
+export * from './api/views';
