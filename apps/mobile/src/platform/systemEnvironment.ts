@@ -1,6 +1,6 @@
 import type { Environment } from '@hallvote/mesh';
 
-// React Native's type declarations omit these globals. polyfills.ts installs `crypto`.
+// React Native's type declarations omit these globals. `crypto` is one of the polyfills.
 declare const crypto: { getRandomValues(array: Uint8Array): Uint8Array };
 declare const performance: { now(): number };
 

@@ -1,0 +1,4 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+
+// Hermes has a TextEncoder, but no TextDecoder.
+Object.assign(globalThis, { TextDecoder });

@@ -1,0 +1,1 @@
+export { runOnHermes } from './hermes/runOnHermes';
