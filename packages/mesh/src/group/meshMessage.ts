@@ -1,0 +1,160 @@
+import {
+	createHexListSchema,
+	decodeMessagePack,
+	encodeMessagePack,
+	type Envelope,
+	EVENT_TYPES,
+	fromHex,
+	parseUuid,
+	type Schema,
+	unsignedIntegerSchema,
+	uuidSchema,
+	VOTE_ID_PREFIX_BYTES,
+} from '@hallvote/protocol';
+import * as v from 'valibot';
+import {
+	MAX_DIGEST_RANGE_COUNT,
+	MAX_QUERY_COUNT,
+	MAX_QUERY_EVENT_COUNT,
+	RANGE_PREFIX_PATTERN,
+	type RangeFingerprint,
+	type RangeQuery,
+} from '../digest/ranges';
+import { CONTROL_LOG_ID } from '../MeshGroup';
+
+interface MessageContents {
+	/** `hopCount` includes the link that carries the message. It is 0 for a requested event. */
+	event: { hopCount: number; envelope: Envelope };
+	/** A reply follows the events that answer a request, and ends it. */
+	digest: { isReply: boolean; ranges: RangeFingerprint[] };
+	request: { queries: RangeQuery[] };
+	beacon: { body: Uint8Array };
+	routedVote: { routeId: number; hopCount: number; body: Uint8Array };
+	receipt: { body: Uint8Array };
+	/** Carries an encoded `event`, `digest` or `request` from one admin to another. */
+	tunnel: { routeId: number; returnRouteId: number; hopCount: number; payload: Uint8Array };
+}
+
+type MessageKind = keyof MessageContents;
+
+export type MeshMessage<Kinds extends MessageKind = MessageKind> = {
+	[Kind in Kinds]: { kind: Kind } & MessageContents[Kind];
+}[Kinds];
+
+/** The index of a kind in this list is its code, so the order is part of the format. */
+const MESSAGE_KINDS: readonly MessageKind[] = [
+	'event',
+	'digest',
+	'request',
+	'beacon',
+	'routedVote',
+	'receipt',
+	'tunnel',
+];
+
+function toLogIdField(logId: string): Uint8Array | null {
+	return logId === CONTROL_LOG_ID ? null : parseUuid(logId);
+}
+
+function toFields(message: MeshMessage): unknown[] {
+	switch (message.kind) {
+		case 'event':
+			return [message.hopCount, EVENT_TYPES.indexOf(message.envelope.type), message.envelope.body];
+		case 'digest':
+			return [
+				message.isReply,
+				message.ranges.map((range) => [toLogIdField(range.logId), range.prefix, range.fingerprint]),
+			];
+		case 'request':
+			return [
+				message.queries.map(({ logId, prefix, heldIdPrefixes }) => [
+					toLogIdField(logId),
+					prefix,
+					heldIdPrefixes && fromHex(heldIdPrefixes.join('')),
+				]),
+			];
+		case 'beacon':
+		case 'receipt':
+			return [message.body];
+		case 'routedVote':
+			return [message.routeId, message.hopCount, message.body];
+		case 'tunnel':
+			return [message.routeId, message.returnRouteId, message.hopCount, message.payload];
+	}
+}
+
+function createTupleSchema<const Items extends v.TupleItems, const Output>(
+	items: Items,
+	fromFields: (fields: v.InferOutput<v.StrictTupleSchema<Items, undefined>>) => Output,
+): Schema<Output> {
+	return v.pipe(v.strictTuple(items), v.transform(fromFields));
+}
+
+const integer = unsignedIntegerSchema;
+const bytes = v.instance(Uint8Array);
+const logId = v.pipe(
+	v.nullable(uuidSchema),
+	v.transform((pollId) => pollId ?? CONTROL_LOG_ID),
+);
+const prefix = v.pipe(v.string(), v.regex(RANGE_PREFIX_PATTERN));
+const eventType = v.pipe(
+	integer,
+	v.transform((code) => EVENT_TYPES[code]),
+	v.picklist(EVENT_TYPES),
+);
+const range = createTupleSchema([logId, prefix, integer], ([logId, prefix, fingerprint]) => ({
+	logId,
+	prefix,
+	fingerprint,
+}));
+const query = createTupleSchema(
+	[logId, prefix, v.nullable(createHexListSchema(VOTE_ID_PREFIX_BYTES, MAX_QUERY_EVENT_COUNT))],
+	([logId, prefix, heldIdPrefixes]) => ({ logId, prefix, heldIdPrefixes }),
+);
+
+const SCHEMAS: { [Kind in MessageKind]: Schema<MessageContents[Kind]> } = {
+	event: createTupleSchema([integer, eventType, bytes], ([hopCount, type, body]) => ({
+		hopCount,
+		envelope: { type, body },
+	})),
+	digest: createTupleSchema(
+		[v.boolean(), v.pipe(v.array(range), v.maxLength(MAX_DIGEST_RANGE_COUNT))],
+		([isReply, ranges]) => ({ isReply, ranges }),
+	),
+	request: createTupleSchema(
+		[v.pipe(v.array(query), v.maxLength(MAX_QUERY_COUNT))],
+		([queries]) => ({ queries }),
+	),
+	beacon: createTupleSchema([bytes], ([body]) => ({ body })),
+	routedVote: createTupleSchema([integer, integer, bytes], ([routeId, hopCount, body]) => ({
+		routeId,
+		hopCount,
+		body,
+	})),
+	receipt: createTupleSchema([bytes], ([body]) => ({ body })),
+	tunnel: createTupleSchema(
+		[integer, integer, integer, bytes],
+		([routeId, returnRouteId, hopCount, payload]) => ({
+			routeId,
+			returnRouteId,
+			hopCount,
+			payload,
+		}),
+	),
+};
+
+const fieldListSchema = v.tupleWithRest([integer], v.unknown());
+
+/** Encodes a MessagePack array: the code of the kind, then the fields. */
+export function encodeMeshMessage(message: MeshMessage): Uint8Array {
+	return encodeMessagePack([MESSAGE_KINDS.indexOf(message.kind), ...toFields(message)]);
+}
+
+/** Returns undefined if `payload` is malformed. Never throws. */
+export function decodeMeshMessage(payload: Uint8Array): MeshMessage | undefined {
+	const [code, ...fields] = decodeMessagePack(fieldListSchema, payload) ?? [];
+	const kind = code === undefined ? undefined : MESSAGE_KINDS[code];
+	if (kind === undefined) return undefined;
+	const result = v.safeParse(SCHEMAS[kind], fields, { abortEarly: true });
+	return result.success ? ({ kind, ...result.output } as MeshMessage) : undefined;
+}

@@ -1,0 +1,75 @@
+import type { VerifiedEvent } from '@hallvote/protocol';
+import type { CancelTimer } from '../environment';
+import type { GroupContext } from '../group/GroupContext';
+import type { Route } from './Route';
+import type { UpstreamQueue } from './UpstreamQueue';
+
+export const INITIAL_RETRY_DELAY_MS = 10_000;
+export const MAX_RETRY_DELAY_MS = 80_000;
+const RETRY_JITTER_RATIO = 0.25;
+
+interface Retry {
+	attemptCount: number;
+	dueTimeMs: number;
+}
+
+/** Sends this phone's own and unrouted votes to one admin, and repeats them until confirmed. */
+export class RetryScheduler {
+	/** Rebuilt on every pass, so it holds no vote that has been confirmed or recast. */
+	private retriesByVoteId = new Map<string, Retry>();
+	private cancelTimer?: CancelTimer;
+
+	constructor(
+		private readonly context: GroupContext,
+		private readonly route: Route,
+		private readonly queue: UpstreamQueue,
+	) {}
+
+	/** Call this after each beacon and each new vote. */
+	sendDueVotes(): void {
+		const { clock, group, scheduler } = this.context;
+		this.cancelTimer?.();
+		if (!this.route.isActive()) return;
+
+		const votes = [
+			...group.ownVotes.listUnconfirmedVotes(this.route.beacon.authorKey),
+			...group.unroutedVotes.listVotes(),
+		];
+		this.retriesByVoteId = new Map(votes.map((vote) => [vote.id, this.sendVoteIfDue(vote)]));
+
+		if (votes.length === 0 || this.route.isCongested()) return;
+		const dueTimeMs = Array.from(this.retriesByVoteId.values()).reduce(
+			(earliestMs, retry) => Math.min(earliestMs, retry.dueTimeMs),
+			Infinity,
+		);
+		const delayMs = Math.ceil(dueTimeMs - clock.getMonotonicTimeMs());
+		this.cancelTimer = scheduler.setTimer(delayMs, () => this.sendDueVotes());
+	}
+
+	private sendVoteIfDue(vote: VerifiedEvent<'vote'>): Retry {
+		const { clock, random } = this.context;
+		const timeMs = clock.getMonotonicTimeMs();
+		const retry = this.retriesByVoteId.get(vote.id);
+		if (retry && (retry.dueTimeMs > timeMs || this.route.isCongested())) return retry;
+
+		if (retry) this.sendThroughRandomPeer(vote);
+		else this.queue.addVote(vote, 0);
+
+		const attemptCount = retry?.attemptCount ?? 0;
+		const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** attemptCount, MAX_RETRY_DELAY_MS);
+		const jitterFactor = 1 + RETRY_JITTER_RATIO * (2 * random.getFraction() - 1);
+		return { attemptCount: attemptCount + 1, dueTimeMs: timeMs + delayMs * jitterFactor };
+	}
+
+	/** The upstream may be a phone that forwards beacons and drops votes. */
+	private sendThroughRandomPeer({ envelope }: VerifiedEvent<'vote'>): void {
+		const { peers, random } = this.context;
+		const peerId = Array.from(peers.peerIds)[Math.floor(random.getFraction() * peers.peerIds.size)];
+		if (peerId === undefined) return;
+		peers.sendMessage(
+			peerId,
+			{ kind: 'routedVote', routeId: this.route.id, hopCount: 1, body: envelope.body },
+			{ priority: 'routedVote' },
+		);
+	}
+}

@@ -1,0 +1,105 @@
+import { getVoteIdPrefix, type Hex, type VerifiedEvent } from '@hallvote/protocol';
+import { BoundedMap } from '../BoundedMap';
+import type { GroupContext } from '../group/GroupContext';
+import type { SendStatus } from '../transport/MeshTransport';
+import type { Route } from './Route';
+
+export const MAX_QUEUED_VOTE_COUNT = 25_000;
+const AWAITED_RECEIPT_BOUNDS = { maxEntryCount: MAX_QUEUED_VOTE_COUNT, maxAgeMs: 600_000 };
+
+/** Enough to keep a link busy. The rest stay here, so that they follow a change of upstream. */
+export const MAX_IN_FLIGHT_VOTE_COUNT = 32;
+
+interface RoutedVote {
+	body: Uint8Array;
+	hopCount: number;
+	/** The links on which the receipt returns. */
+	inboundPeerIds: string[];
+	outboundPeerId?: string;
+}
+
+/** Sends votes toward one admin in order, and remembers each until its receipt passes. */
+export class UpstreamQueue {
+	private readonly votesByIdPrefix: BoundedMap<Hex, RoutedVote>;
+	private readonly queuedVotes = new Set<RoutedVote>();
+	private inFlightCount = 0;
+
+	constructor(
+		private readonly context: GroupContext,
+		private readonly route: Route,
+	) {
+		this.votesByIdPrefix = new BoundedMap(context.clock, AWAITED_RECEIPT_BOUNDS);
+	}
+
+	/** A vote that is still queued keeps its position and is sent once. */
+	addVote({ id, envelope }: VerifiedEvent<'vote'>, hopCount: number, inboundPeerId?: string): void {
+		const idPrefix = getVoteIdPrefix(id);
+		const vote: RoutedVote = this.votesByIdPrefix.get(idPrefix) ?? {
+			body: envelope.body,
+			hopCount,
+			inboundPeerIds: [],
+		};
+		vote.hopCount = hopCount;
+		vote.inboundPeerIds = Array.from(this.context.peers.peerIds).filter(
+			(peerId) => peerId === inboundPeerId || vote.inboundPeerIds.includes(peerId),
+		);
+		this.votesByIdPrefix.set(idPrefix, vote);
+		this.enqueueVote(vote);
+		this.sendQueuedVotes();
+	}
+
+	/** Forgets the votes that a receipt lists. Returns the links that they came from. */
+	removeVotes(idPrefixes: readonly Hex[]): Set<string> {
+		const inboundPeerIds = new Set<string>();
+		for (const idPrefix of idPrefixes) {
+			const vote = this.votesByIdPrefix.get(idPrefix);
+			if (!vote) continue;
+			this.votesByIdPrefix.delete(idPrefix);
+			this.queuedVotes.delete(vote);
+			for (const peerId of vote.inboundPeerIds) inboundPeerIds.add(peerId);
+		}
+		return inboundPeerIds;
+	}
+
+	/**
+	 * Call this after each beacon. Most votes that were sent on a link that has closed are still on
+	 * their way, so they are not repeated while the admin is congested.
+	 */
+	resumeSending(): void {
+		const { peerIds } = this.context.peers;
+		for (const vote of this.route.isCongested() ? [] : this.votesByIdPrefix.listValues()) {
+			if (vote.outboundPeerId && !peerIds.has(vote.outboundPeerId)) this.enqueueVote(vote);
+		}
+		this.sendQueuedVotes();
+	}
+
+	private enqueueVote(vote: RoutedVote): void {
+		if (this.queuedVotes.size < MAX_QUEUED_VOTE_COUNT) this.queuedVotes.add(vote);
+	}
+
+	private sendQueuedVotes(): void {
+		const peerId = this.route.getUpstreamPeerId();
+		if (peerId === undefined) return;
+		for (const vote of this.queuedVotes) {
+			if (this.inFlightCount >= MAX_IN_FLIGHT_VOTE_COUNT) return;
+			this.queuedVotes.delete(vote);
+			this.inFlightCount++;
+			vote.outboundPeerId = peerId;
+			this.context.peers.sendMessage(
+				peerId,
+				{
+					kind: 'routedVote',
+					routeId: this.route.id,
+					hopCount: vote.hopCount + 1,
+					body: vote.body,
+				},
+				{ priority: 'routedVote', onStatus: (status) => this.handleSendStatus(status) },
+			);
+		}
+	}
+
+	private handleSendStatus(status: SendStatus): void {
+		if (status !== 'written') this.inFlightCount--;
+		if (status === 'acknowledged') this.sendQueuedVotes();
+	}
+}
