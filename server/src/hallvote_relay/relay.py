@@ -1,6 +1,7 @@
 """The long-lived parts of one server process, shared by HTTP and the socket."""
 
-from collections.abc import Sequence
+import time
+from collections.abc import Callable, Sequence
 from uuid import UUID
 
 from hallvote_relay.database import Database
@@ -17,7 +18,7 @@ RATE_LIMIT_BURST_SECONDS = 10
 
 
 class Relay:
-    def __init__(self, settings: Settings) -> None:
+    def __init__(self, settings: Settings, get_time: Callable[[], float] = time.monotonic) -> None:
         self.settings = settings
         self.database = Database(settings)
         self.channels = ChannelRegistry(self.database)
@@ -26,6 +27,7 @@ class Relay:
         self._rate_limiter = RateLimiter(
             settings.group_rate_limit_per_second,
             capacity=settings.group_rate_limit_per_second * RATE_LIMIT_BURST_SECONDS,
+            get_time=get_time,
         )
 
     def authorize(self, group_id: UUID, token: str) -> None:

@@ -2,7 +2,7 @@
 
 import base64
 from enum import StrEnum
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal, Self, TypeVar
 from uuid import UUID
 
 from pydantic import (
@@ -12,11 +12,11 @@ from pydantic import (
     ConfigDict,
     Field,
     PlainSerializer,
+    TypeAdapter,
     WithJsonSchema,
     model_validator,
 )
 from pydantic.alias_generators import to_camel
-from pydantic.json_schema import SkipJsonSchema
 
 from hallvote_relay import limits
 
@@ -52,13 +52,17 @@ def reject_receipt_type(types: list[EventType]) -> list[EventType]:
     return types
 
 
+BytesT = TypeVar("BytesT", bound=bytes)
+
 # Pydantic's Base64Bytes skips invalid characters instead of rejecting them.
-StrictBase64 = Annotated[
-    bytes,
+Base64 = Annotated[
+    BytesT,
     BeforeValidator(decode_base64),
     PlainSerializer(encode_base64),
     WithJsonSchema({"type": "string", "contentEncoding": "base64"}),
 ]
+Nonce = Annotated[bytes, Field(min_length=limits.NONCE_BYTES, max_length=limits.NONCE_BYTES)]
+Ciphertext = Annotated[bytes, Field(min_length=1, max_length=limits.MAX_CIPHERTEXT_BYTES)]
 SafeInteger = Annotated[int, Field(ge=0, le=limits.MAX_JSON_INTEGER)]
 TypeFilter = Annotated[
     list[EventType],
@@ -69,6 +73,10 @@ RequestedVoteIds = Annotated[list[UUID], Field(max_length=limits.MAX_VOTE_IDS_PE
 ReceiptVoteIds = Annotated[
     list[UUID], Field(min_length=1, max_length=limits.MAX_VOTE_IDS_PER_RECEIPT)
 ]
+# The schema leaves out null, because the field is either a list or absent.
+OptionalReceiptVoteIds = Annotated[
+    ReceiptVoteIds | None, WithJsonSchema(TypeAdapter(ReceiptVoteIds).json_schema())
+]
 
 
 class Envelope(WireModel):
@@ -77,29 +85,18 @@ class Envelope(WireModel):
     v: Literal[1]
     id: UUID
     type: EventType
-    nonce: StrictBase64 = Field(description=f"{limits.NONCE_BYTES} bytes.")
-    ciphertext: StrictBase64 = Field(description=f"1 to {limits.MAX_CIPHERTEXT_BYTES} bytes.")
-    vote_ids: ReceiptVoteIds | SkipJsonSchema[None] = Field(
+    nonce: Base64[Nonce] = Field(description=f"{limits.NONCE_BYTES} bytes.")
+    ciphertext: Base64[Ciphertext] = Field(description=f"1 to {limits.MAX_CIPHERTEXT_BYTES} bytes.")
+    vote_ids: OptionalReceiptVoteIds = Field(
         default=None,
         exclude_if=lambda vote_ids: vote_ids is None,
         description="Present on vote.receipt and on no other type.",
     )
 
     @model_validator(mode="after")
-    def check_lengths(self) -> Self:
-        if len(self.nonce) != limits.NONCE_BYTES:
-            raise ValueError(f"nonce has {len(self.nonce)} bytes, expected {limits.NONCE_BYTES}")
-        if not 1 <= len(self.ciphertext) <= limits.MAX_CIPHERTEXT_BYTES:
-            raise ValueError(
-                f"ciphertext has {len(self.ciphertext)} bytes, "
-                f"expected 1 to {limits.MAX_CIPHERTEXT_BYTES}"
-            )
-        return self
-
-    @model_validator(mode="after")
     def check_vote_ids(self) -> Self:
         if (self.type is EventType.VOTE_RECEIPT) != (self.vote_ids is not None):
-            raise ValueError("voteIds must be present on vote.receipt and on no other type")
+            raise ValueError("voteIds: must be present on vote.receipt and on no other type")
         return self
 
 

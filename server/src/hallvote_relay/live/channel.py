@@ -73,7 +73,8 @@ class GroupChannel:
                 else:
                     await self._initialize_cursor()
             except RelayError as error:
-                if error.body.code is not ErrorCode.UNAVAILABLE:
+                # Live sockets stay open through an outage, so that they do not all reconnect.
+                if error.body.code is not ErrorCode.UNAVAILABLE or not self._has_cursor.is_set():
                     self._close_subscribers(error)
                 await asyncio.sleep(READ_RETRY_DELAY_SECONDS)
                 self.request_read()

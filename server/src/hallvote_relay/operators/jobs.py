@@ -31,19 +31,20 @@ logger = structlog.stdlib.get_logger(__name__)
 
 
 @contextmanager
-def run_scheduler(database: Database, settings: Settings) -> Iterator[None]:
+def run_scheduler(database: Database, settings: Settings) -> Iterator[AsyncIOScheduler]:
     # By default APScheduler skips a run that a busy event loop delays by more than 1 s.
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
-    scheduler.add_job(
-        run_exclusively, "cron", minute=0, args=[purge_inactive_groups, database, settings]
-    )
+
+    def schedule_job(job: Job, minute: str) -> None:
+        arguments = [job, database, settings]
+        scheduler.add_job(run_exclusively, "cron", arguments, id=job.__name__, minute=minute)
+
+    schedule_job(purge_inactive_groups, minute="0")
     if settings.smtp_host:
-        scheduler.add_job(
-            run_exclusively, "cron", minute="*", args=[send_quota_warnings, database, settings]
-        )
+        schedule_job(send_quota_warnings, minute="*")
     scheduler.start()
     try:
-        yield
+        yield scheduler
     finally:
         scheduler.shutdown()
 
