@@ -6,3 +6,5 @@ export * from './transport/BleAdapter';
 export * from './transport/MeshTransport';
 export { MAX_MESSAGE_BYTES } from './link/message';
 export { createBleTransport } from './transport/BleTransport';
+export { BoundedMap } from './BoundedMap';
+export { TokenBucket } from './gossip/TokenBucket';

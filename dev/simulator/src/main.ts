@@ -1,0 +1,3 @@
+import { createSimulateCommand } from './cli/simulateCommand';
+
+await createSimulateCommand(console).parseAsync();
