@@ -1,0 +1,2 @@
+export { default as BlePeripheral } from './NativeBlePeripheral';
+export type { SubscriptionEvent, WriteEvent } from './NativeBlePeripheral';
