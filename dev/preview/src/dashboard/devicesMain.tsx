@@ -1,0 +1,4 @@
+import { renderPage } from '../renderPage';
+import { Dashboard } from './Dashboard';
+
+renderPage(<Dashboard phoneIds={['A', 'B', 'C']} />);
