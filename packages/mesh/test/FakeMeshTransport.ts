@@ -18,6 +18,7 @@ interface FakeLink {
 	peerId: string;
 	/** Empty while either end is stopped. */
 	groupIds: string[];
+	unacknowledgedMessages: Set<OutboundMessage>;
 }
 
 let nextLinkNumber = 1;
@@ -41,7 +42,7 @@ export class FakeMeshTransport implements MeshTransport {
 	/** The link is open whenever both ends are started and have a group in common. */
 	connect(remote: FakeMeshTransport): void {
 		if (this.links.has(remote)) return;
-		const link = { peerId: '', groupIds: [] };
+		const link: FakeLink = { peerId: '', groupIds: [], unacknowledgedMessages: new Set() };
 		this.links.set(remote, link);
 		remote.links.set(this, link);
 		this.updateLinks();
@@ -77,19 +78,22 @@ export class FakeMeshTransport implements MeshTransport {
 
 	send(peerId: string, message: OutboundMessage): void {
 		const { groupId, payload, isObsolete, onStatus } = message;
-		const receiver = this.findRemote(peerId, groupId);
+		const [receiver, link] =
+			Array.from(this.links).find(
+				([, link]) => link.peerId === peerId && link.groupIds.includes(groupId),
+			) ?? [];
 		this.sentMessages.push({ receiver, message });
-		if (!receiver || isObsolete?.()) return onStatus?.('dropped');
+		if (!receiver || !link || isObsolete?.()) return onStatus?.('dropped');
+		link.unacknowledgedMessages.add(message);
 		onStatus?.('written');
 		if (this.shouldLoseMessage(message)) return;
 
 		this.clock.setTimer(FAKE_LINK_LATENCY_MS, async () => {
-			if (this.findRemote(peerId, groupId)) {
-				await receiver
-					.emitEvent({ type: 'message', peerId, groupId, payload })
-					.catch(() => this.disconnect(receiver));
-			}
-			onStatus?.(this.findRemote(peerId, groupId) ? 'acknowledged' : 'dropped');
+			if (!link.unacknowledgedMessages.has(message)) return;
+			await receiver
+				.emitEvent({ type: 'message', peerId, groupId, payload })
+				.catch(() => this.disconnect(receiver));
+			if (link.unacknowledgedMessages.delete(message)) onStatus?.('acknowledged');
 		});
 	}
 
@@ -101,7 +105,7 @@ export class FakeMeshTransport implements MeshTransport {
 	peers(): readonly Peer[] {
 		return Array.from(this.links.values())
 			.filter(({ groupIds }) => groupIds.length > 0)
-			.map((link) => ({ ...link, rssi: FAKE_RSSI }));
+			.map(({ peerId, groupIds }) => ({ peerId, groupIds, rssi: FAKE_RSSI }));
 	}
 
 	state(): TransportState {
@@ -116,12 +120,6 @@ export class FakeMeshTransport implements MeshTransport {
 		for (const [remote, link] of this.links) if (link.peerId === peerId) this.disconnect(remote);
 	}
 
-	private findRemote(peerId: string, groupId: string): FakeMeshTransport | undefined {
-		return Array.from(this.links).find(
-			([, link]) => link.peerId === peerId && link.groupIds.includes(groupId),
-		)?.[0];
-	}
-
 	private updateLinks(): void {
 		for (const [remote, link] of this.links) {
 			const commonIds = this.groupIds.filter((groupId) => remote.groupIds.includes(groupId));
@@ -133,6 +131,11 @@ export class FakeMeshTransport implements MeshTransport {
 		const previousIds = link.groupIds;
 		if (previousIds.length === 0) link.peerId = `link-${nextLinkNumber++}`;
 		link.groupIds = groupIds;
+		for (const message of link.unacknowledgedMessages) {
+			if (groupIds.includes(message.groupId)) continue;
+			link.unacknowledgedMessages.delete(message);
+			message.onStatus?.('dropped');
+		}
 		const { peerId } = link;
 		for (const end of [this, remote]) {
 			for (const groupId of previousIds.filter((id) => !groupIds.includes(id))) {

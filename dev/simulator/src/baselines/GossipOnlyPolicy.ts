@@ -52,7 +52,7 @@ export abstract class GossipOnlyPolicy implements ForwardingPolicy {
 	}
 
 	resynchronize(): void {
-		this.digests.broadcastDigest();
+		this.digests.resynchronize();
 	}
 
 	/** Reports a fresh beacon, so that a baseline loses no queue to link replacement. */

@@ -44,15 +44,25 @@ export class PeerDigests {
 		for (const reconciler of this.reconcilers.values()) this.sendDigest(reconciler);
 	}
 
+	/** Lets every neighbour fill its gaps, and fills this phone's own. */
+	resynchronize(): void {
+		for (const reconciler of this.reconcilers.values()) {
+			this.sendDigest(reconciler);
+			this.context.scheduler.runTask(() => reconciler.pullLogs(this.listLogIds()));
+		}
+	}
+
 	async handleMessage(peerId: string, message: MeshMessage<'digest' | 'request'>): Promise<void> {
 		await this.reconcilers.get(peerId)?.handleMessage(message);
 		if (message.kind === 'digest') this.context.group.reportSync();
 	}
 
 	private sendDigest(reconciler: Reconciler): void {
-		const { group, scheduler } = this.context;
-		const logIds = [CONTROL_LOG_ID, ...group.eventStore.listPollIds('recent')];
-		scheduler.runTask(() => reconciler.sendDigest(logIds));
+		this.context.scheduler.runTask(() => reconciler.sendDigest(this.listLogIds()));
+	}
+
+	private listLogIds(): string[] {
+		return [CONTROL_LOG_ID, ...this.context.group.eventStore.listPollIds('recent')];
 	}
 
 	private scheduleDigest(delayMs: number): void {

@@ -15,6 +15,7 @@ import {
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 const MAX_PENDING_RANGE_COUNT = 4_096;
+const UNKNOWN_FINGERPRINT = -1;
 
 export type ReconcilerMessage = MeshMessage<'event' | 'digest' | 'request'>;
 
@@ -53,6 +54,12 @@ export class Reconciler {
 			const batch = ranges.splice(0, MAX_DIGEST_RANGE_COUNT);
 			this.channel.sendMessage({ kind: 'digest', isReply: false, ranges: batch });
 		} while (ranges.length > 0);
+	}
+
+	/** Pulls without waiting for the other phone's digest. */
+	pullLogs(logIds: readonly string[]): Promise<void> {
+		const ranges = logIds.map((logId) => ({ logId, prefix: '', fingerprint: UNKNOWN_FINGERPRINT }));
+		return this.handleDigest({ kind: 'digest', isReply: false, ranges });
 	}
 
 	handleMessage(message: MeshMessage<'digest' | 'request'>): Promise<void> {

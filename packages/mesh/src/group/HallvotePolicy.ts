@@ -76,7 +76,7 @@ export class HallvotePolicy implements ForwardingPolicy {
 	}
 
 	resynchronize(): void {
-		this.digests.broadcastDigest();
+		this.digests.resynchronize();
 	}
 
 	getTimeSinceBeaconMs(): number {

@@ -1,12 +1,12 @@
 import type { VerifiedEvent } from '@hallvote/protocol';
 import type { CancelTimer } from '../environment';
 import type { GroupContext } from '../group/GroupContext';
+import { addJitter, selectRandomItem } from '../topology/random';
 import type { Route } from './Route';
 import type { UpstreamQueue } from './UpstreamQueue';
 
 export const INITIAL_RETRY_DELAY_MS = 10_000;
 export const MAX_RETRY_DELAY_MS = 80_000;
-const RETRY_JITTER_RATIO = 0.25;
 
 interface Retry {
 	attemptCount: number;
@@ -57,14 +57,13 @@ export class RetryScheduler {
 
 		const attemptCount = retry?.attemptCount ?? 0;
 		const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** attemptCount, MAX_RETRY_DELAY_MS);
-		const jitterFactor = 1 + RETRY_JITTER_RATIO * (2 * random.getFraction() - 1);
-		return { attemptCount: attemptCount + 1, dueTimeMs: timeMs + delayMs * jitterFactor };
+		return { attemptCount: attemptCount + 1, dueTimeMs: timeMs + addJitter(delayMs, random) };
 	}
 
 	/** The upstream may be a phone that forwards beacons and drops votes. */
 	private sendThroughRandomPeer({ envelope }: VerifiedEvent<'vote'>): void {
 		const { peers, random } = this.context;
-		const peerId = Array.from(peers.peerIds)[Math.floor(random.getFraction() * peers.peerIds.size)];
+		const peerId = selectRandomItem(Array.from(peers.peerIds), random);
 		if (peerId === undefined) return;
 		peers.sendMessage(
 			peerId,
