@@ -1,0 +1,54 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { type ColorName, spacing, useAppTheme } from '../../theme/theme';
+import { FractionBar } from '../FractionBar';
+import { layoutStyles } from '../layoutStyles';
+import { Text } from '../Text';
+import type { TallyBar } from './tallyBars';
+
+export const PERCENT_COLUMN_WIDTH = 42;
+
+const BAR_COLORS: Record<TallyBar['kind'], ColorName> = {
+	leader: 'primary',
+	option: 'chartSecondary',
+	writeIns: 'outline',
+};
+
+export const TallyBarRow = memo(function TallyBarRow({
+	label,
+	count,
+	fraction,
+	kind,
+}: TallyBar): ReactElement {
+	const { t } = useTranslation('results');
+	const { colors } = useAppTheme();
+	const percent = Math.round(100 * fraction);
+
+	return (
+		<View accessible role="group" aria-label={t('barSummary', { label, count, percent })}>
+			<View style={styles.labels}>
+				<Text variant={kind === 'leader' ? 'titleMedium' : 'bodyLarge'} style={layoutStyles.fill}>
+					{label}
+				</Text>
+				<Text variant="titleMedium" isTabular style={styles.count}>
+					{t('number', { value: count })}
+				</Text>
+				<Text color="onSurfaceVariant" align="right" isTabular style={styles.percent}>
+					{t('percent', { percent })}
+				</Text>
+			</View>
+			<FractionBar
+				fraction={fraction}
+				fillColor={colors[BAR_COLORS[kind]]}
+				trackColor={colors.surfaceVariant}
+			/>
+		</View>
+	);
+});
+
+const styles = StyleSheet.create({
+	labels: { flexDirection: 'row', alignItems: 'baseline', marginBottom: spacing.extraSmall },
+	count: { marginLeft: spacing.medium },
+	percent: { minWidth: PERCENT_COLUMN_WIDTH, paddingLeft: spacing.small },
+});

@@ -1,0 +1,48 @@
+import { createYieldControl } from '@hallvote/engine';
+import type { TaskControl } from '@hallvote/formats';
+import { useEffect, useRef, useState } from 'react';
+import { useServices } from '../providers/ServicesProvider';
+
+type Task = Required<TaskControl>;
+
+export interface ProgressTask {
+	/** Null while no task is running. */
+	percent: number | null;
+	/** Resolves to undefined if the component was unmounted before `work` finished. */
+	runTask<Result>(work: (task: Task) => Promise<Result>): Promise<Result | undefined>;
+}
+
+/** Returns a task whose progress covers the range from `start` to `end` of `task`. */
+export function createSubtask(task: Task, start: number, end: number): Task {
+	return { ...task, onProgress: (fraction) => task.onProgress(start + fraction * (end - start)) };
+}
+
+/** Runs a long computation in time slices, and tracks its progress. */
+export function useProgressTask(): ProgressTask {
+	const { clock } = useServices().environment;
+	const [percent, setPercent] = useState<number | null>(null);
+	const isMounted = useRef(false);
+
+	useEffect(() => {
+		isMounted.current = true;
+		return () => {
+			isMounted.current = false;
+		};
+	}, []);
+
+	return {
+		percent,
+		runTask: async (work) => {
+			setPercent(0);
+			try {
+				const result = await work({
+					yieldControl: createYieldControl(clock),
+					onProgress: (fraction) => setPercent(Math.floor(100 * fraction)),
+				});
+				return isMounted.current ? result : undefined;
+			} finally {
+				setPercent(null);
+			}
+		},
+	};
+}

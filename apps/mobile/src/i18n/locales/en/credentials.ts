@@ -1,0 +1,74 @@
+export const credentials = {
+	title: 'Voter passes',
+	empty: {
+		title: 'One pass, one vote',
+		message:
+			'Without passes, anyone with the invite can vote. With them, guests can only follow and chat.',
+	},
+	validCount_one: '{{count, number}} valid pass',
+	validCount_other: '{{count, number}} valid passes',
+	voidedCount_one: '{{count, number}} voided. New polls need a pass unless you switch that off.',
+	voidedCount_other: '{{count, number}} voided. New polls need a pass unless you switch that off.',
+	count: 'Number of passes',
+	additionalCount: 'Number of passes to add',
+	countPlaceholder: 'Up to {{limit}} at a time',
+	countError: 'Enter a number from 1 to {{limit}} in digits.',
+	create: 'Create passes',
+	creating: 'Creating the passes',
+	steps: {
+		heading: 'How passes work',
+		print: 'Print the PDF once, then cut, fold and shuffle the slips.',
+		distribute: 'Each voter draws one at the door.',
+		scan: 'Scanning it joins the group and lets that phone vote.',
+		void: 'Void the leftovers before the first poll.',
+	},
+	unshared: {
+		title_one: '{{count, number}} pass is ready to print',
+		title_other: '{{count, number}} passes are ready to print',
+		message: 'Sharing the PDF adds its passes to the group.',
+		share: 'Share PDF',
+		exit: {
+			title: 'Discard these passes?',
+			message: 'They haven’t been shared, and this phone keeps no copy.',
+			confirmLabel: 'Discard passes',
+		},
+	},
+	unrecorded: {
+		title_one: '{{count, number}} shared pass isn’t recorded',
+		title_other: '{{count, number}} shared passes aren’t recorded',
+		message: 'Free some space and try again before you hand any out.',
+		exit: {
+			title: 'Leave without recording them?',
+			message: 'Then delete the PDF and destroy any slips printed from it.',
+			confirmLabel: 'Leave',
+		},
+	},
+	recorded: {
+		title_one: '{{count, number}} pass added',
+		title_other: '{{count, number}} passes added',
+		message: 'Check the printout before you tap Done.',
+		shareAgain: 'Share the PDF again',
+		exit: {
+			title: 'Did you print or save the PDF?',
+			message: 'This phone keeps no copy, so you can’t share it again later.',
+			confirmLabel: 'Yes, I have it',
+			cancelLabel: 'Not yet',
+		},
+	},
+	void: {
+		start: 'Void leftover passes',
+		title: 'Void passes',
+		instruction: 'Point at each leftover pass',
+		paste: 'Paste pass link',
+		success_one: '{{count, number}} pass voided',
+		success_other: '{{count, number}} passes voided',
+		effect: 'This applies to polls that open from now on.',
+	},
+	slip: {
+		title: 'Voter pass',
+		instructions: 'Open Hallvote and tap “Scan to join”.',
+		notice: 'Keep this slip private. Whoever scans it can vote in your place.',
+		sheetInstructions:
+			'Cut along the solid lines. Fold along the dashed line with the code inside, then shuffle the slips.',
+	},
+} as const;

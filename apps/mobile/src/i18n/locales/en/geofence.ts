@@ -1,0 +1,60 @@
+export const geofence = {
+	title: 'Voting area',
+	shape: 'Shape',
+	circle: { label: 'Circle', hint: 'Tap the map to move the circle.' },
+	radius: {
+		label: 'Radius',
+		range: '{{minimum}} to {{maximum}}',
+		decrease: 'Smaller radius',
+		increase: 'Larger radius',
+	},
+	polygon: {
+		label: 'Polygon',
+		hint: 'Tap each corner, going around the area.',
+		pointCount_one: '{{count, number}} corner',
+		pointCount_other: '{{count, number}} corners',
+		range: 'An area has {{minimum}} to {{maximum}} corners.',
+		selfIntersecting: 'The outline crosses itself. Undo a corner.',
+		invalid: 'These corners don’t enclose an area.',
+		undo: 'Undo',
+		restart: 'Start over',
+	},
+	grid: 'Map of the voting area. Each square is {{distance}} wide.',
+	north: 'N',
+	zoomIn: 'Zoom in',
+	zoomOut: 'Zoom out',
+	locate: 'Centre on my location',
+	save: 'Save area',
+	saved: 'Voting area saved',
+	clear: {
+		label: 'Clear',
+		question: 'Clear the voting area?',
+		message: 'People will be able to vote from anywhere, also in polls that are open now.',
+		confirm: 'Clear area',
+		cleared: 'Voting area cleared',
+	},
+	allowLocation: 'Allow location',
+	location: {
+		locating: { title: 'Finding your location', message: 'The area starts where you are.' },
+		permissionDenied: {
+			title: 'Start from where you are',
+			message: 'Allow location to draw the area around you. Only the area you save is shared.',
+		},
+		permissionBlocked: {
+			title: 'Location needed',
+			message: 'Allow location in Settings to draw the area around you.',
+		},
+		servicesDisabled: {
+			title: 'Location is off',
+			message: 'Turn location on in Settings, then try again.',
+		},
+		approximateOnly: {
+			title: 'Precise location needed',
+			message: 'Allow precise location in Settings, or the area could be kilometres off.',
+		},
+		noFix: {
+			title: 'Can’t find your location',
+			message: 'Move near a window or step outside, then try again.',
+		},
+	},
+} as const;

@@ -1,0 +1,78 @@
+import type { Translation } from '../../Translation';
+import type { importPolls as english } from '../en/importPolls';
+
+export const importPolls: Translation<typeof english> = {
+	title: 'Importar votaciones',
+	chooseFile: 'Elegir un archivo',
+	chooseAnotherFile: 'Elegir otro archivo',
+	reading: 'Leyendo el archivo',
+	guide: {
+		title: 'Trae tu orden del día',
+		message: 'Usa un archivo Excel, CSV o JSON con una votación por fila, hasta {{maxRowCount}}.',
+		columnsHeading: 'Columnas',
+		columns: {
+			title: 'La pregunta. Obligatoria.',
+			options: 'Escritas como Sí|No. Obligatoria.',
+			writein: 'Respuestas libres: y (sí) o n (no)',
+			abstain: 'Abstención: y (sí) o n (no)',
+			majority:
+				'most votes (más votos), more than half (más de la mitad) o two thirds (dos tercios)',
+			quorum: 'Mínimo de votantes necesario',
+		},
+	},
+	sample: {
+		share: 'Compartir un ejemplo',
+		motionTitle: 'Modificar el artículo 4 de los estatutos',
+		motionOptions: 'Sí|No',
+		choiceTitle: '¿Cuándo volvemos a reunirnos?',
+		choiceOptions: 'En marzo|En abril|En mayo',
+	},
+	rowCount_one: '{{count, number}} fila',
+	rowCount_other: '{{count, number}} filas',
+	ready_one: '{{count, number}} lista',
+	ready_other: '{{count, number}} listas',
+	skipped_one: 'Se omitirá {{count, number}}',
+	skipped_other: 'Se omitirán {{count, number}}',
+	table: { row: 'Fila', title: 'Título', options: 'Opc.', writeIn: 'Libre', abstain: 'Abst.' },
+	rowSummary: 'Fila {{rowNumber}}: {{title}}',
+	untitled: '(sin título)',
+	allowsWriteIn: 'Con respuestas libres',
+	allowsAbstain: 'Con abstención',
+	draftPrivacy: 'Los borradores se quedan aquí hasta que los abras.',
+	create_one: 'Crear {{count, number}} borrador',
+	create_other: 'Crear {{count, number}} borradores',
+	created_one: '{{count, number}} borrador creado',
+	created_other: '{{count, number}} borradores creados',
+	fileErrorTitle: 'No se puede importar {{fileName}}',
+	fileErrors: {
+		too_many_rows: 'Tiene más de {{maxRowCount}} votaciones. Divídelo en varios archivos.',
+		missing_header: 'Necesita una fila de nombres de columna con «title» y «options».',
+		no_rows: 'No tiene votaciones. Añade una por fila, bajo los nombres de columna.',
+		invalid_json:
+			'No es una lista JSON válida de votaciones. Mira si falta una coma o un corchete.',
+		unsupported_encoding:
+			'Sus caracteres no se leen bien. Guárdalo como «CSV UTF-8» o como libro de Excel.',
+		file_too_large: 'Ocupa más de {{maxMegabytes}} MB. Copia las votaciones en un archivo aparte.',
+		unreadable_file:
+			'No se puede leer. Guárdalo como libro de Excel sin contraseña o como «CSV UTF-8».',
+	},
+	rowErrors: {
+		titleEmpty: 'Falta el título.',
+		titleTooLong: 'El título tiene más de {{maxTitleLength}} caracteres.',
+		tooFewOptions: 'Necesita al menos {{minOptionCount}} opciones.',
+		tooManyOptions: 'Tiene más de {{maxOptionCount}} opciones.',
+		optionTooLong: 'Una opción tiene más de {{maxOptionLength}} caracteres.',
+		optionDuplicate: '«{{value}}» aparece dos veces.',
+		quorumInvalid: 'El cuórum debe ser un número entero del 1 al {{maxQuorum, number}}.',
+		writeInInvalid: 'En «writein» escribe «y» o «n», no «{{value}}».',
+		abstainInvalid: 'En «abstain» escribe «y» o «n», no «{{value}}».',
+		majorityInvalid: 'Escribe «most votes», «more than half» o «two thirds», no «{{value}}».',
+		majorityIsDate: 'La hoja convirtió la mayoría en una fecha ({{value}}). Escribe «two thirds».',
+		rowNotObject: 'Este elemento no es una votación con título y opciones.',
+		titleNotText: 'El título debe ser texto.',
+		optionNotText: 'Cada opción debe ser texto.',
+		quoteUnbalanced: 'Hay unas comillas sin cerrar.',
+		tooManyCells: 'Tiene más celdas que columnas. Pon entre comillas el texto con comas.',
+		cellError: 'Una celda muestra un error de fórmula, como #¡REF!.',
+	},
+};

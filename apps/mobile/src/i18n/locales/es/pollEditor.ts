@@ -1,0 +1,42 @@
+import type { Translation } from '../../Translation';
+import type { pollEditor as english } from '../en/pollEditor';
+
+export const pollEditor: Translation<typeof english> = {
+	newTitle: 'Nueva votación',
+	editTitle: 'Editar votación',
+	question: 'Pregunta',
+	questionPlaceholder: '¿Qué se decide?',
+	options: 'Opciones',
+	optionUsage: '{{optionCount}} de {{limit}}',
+	option: 'Opción {{number}}',
+	addOption: 'Añadir opción',
+	removeOption: 'Quitar la opción {{number}}',
+	allowWriteIn: 'Permitir respuestas libres',
+	allowAbstain: 'Permitir la abstención',
+	isGeofenced: 'Solo en la zona de votación',
+	geofenceMissing: 'Define antes la zona en la pestaña Admin.',
+	requiresCredential: 'Solo con pase de votante',
+	majorityRule: 'Mayoría necesaria',
+	quorum: 'Cuórum (opcional)',
+	quorumDescription: 'Mínimo de votantes necesario',
+	quorumPlaceholder: 'Ninguno',
+	abstentionRule: 'Las abstenciones cuentan para el cuórum, no para la mayoría.',
+	save: 'Guardar borrador',
+	runoffTitle: 'Segunda vuelta: {{title}}',
+	runoffSaved: 'Ya puedes abrir la segunda vuelta en la pestaña Admin.',
+	delete: {
+		label: 'Eliminar borrador',
+		question: '¿Eliminar este borrador?',
+		message: 'Solo está en este teléfono, así que no se podrá recuperar.',
+		confirm: 'Eliminar',
+	},
+	errors: {
+		titleEmpty: 'Escribe la pregunta.',
+		titleTooLong: 'Usa {{maxTitleLength}} caracteres como máximo.',
+		tooFewOptions: 'Escribe al menos {{minOptionCount}} opciones.',
+		tooManyOptions: 'Usa {{maxOptionCount}} opciones como máximo.',
+		optionTooLong: 'Usa {{maxOptionLength}} caracteres como máximo.',
+		optionDuplicate: 'Esta opción ya está en la lista.',
+		quorumInvalid: 'Escribe en cifras un número del 1 al {{maxQuorum}}, o déjalo vacío.',
+	},
+};

@@ -1,0 +1,23 @@
+import type { Translation } from '../../Translation';
+import type { presenter as english } from '../en/presenter';
+
+export const presenter: Translation<typeof english> = {
+	prompt: {
+		open: 'Vota ahora en Hallvote',
+		closed: 'Votación cerrada. El resultado llega enseguida.',
+	},
+	haveVoted_one: 'ha votado',
+	haveVoted_other: 'han votado',
+	votersPerSeat_one: 'Cada punto es {{count, number}} votante',
+	votersPerSeat_other: 'Cada punto son {{count, number}} votantes',
+	majorityBase_one: 'Sobre {{count, number}} voto',
+	majorityBase_other: 'Sobre {{count, number}} votos',
+	abstainCount_one: '{{count, number}} abstención',
+	abstainCount_other: '{{count, number}} abstenciones',
+	exit: 'Salir de la proyección',
+	exitWarning: {
+		title: 'Deja de proyectar antes',
+		message: 'La siguiente pantalla muestra el recuento, y el resultado aún no está publicado.',
+		confirmLabel: 'Ver el recuento',
+	},
+};

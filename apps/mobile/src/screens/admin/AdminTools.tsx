@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { borderRadius, spacing, useAppTheme } from '../../theme/theme';
+
+const TOOLS = [
+	{ name: 'Import', icon: 'tray-arrow-down' },
+	{ name: 'Export', icon: 'tray-arrow-up' },
+	{ name: 'Geofence', icon: 'map-marker-radius-outline' },
+	{ name: 'CoAdmins', icon: 'account-multiple-outline' },
+	{ name: 'Credentials', icon: 'ticket-confirmation-outline' },
+	{ name: 'Invite', icon: 'qrcode' },
+] as const;
+
+interface AdminToolsProps {
+	groupId: string;
+	/** Export is a sheet over the current screen. Every other tool is a route. */
+	onExport(): void;
+}
+
+export function AdminTools({ groupId, onExport }: AdminToolsProps): ReactElement {
+	const { t } = useTranslation('admin');
+	const { colors } = useAppTheme();
+	const navigation = useNavigation();
+	const isLargeText = useIsLargeText();
+	const colorStyle = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+
+	return (
+		<View style={styles.grid}>
+			{TOOLS.map(({ name, icon }) => (
+				<Touchable
+					key={name}
+					onPress={name === 'Export' ? onExport : () => navigation.navigate(name, { groupId })}
+					style={[styles.tile, isLargeText && styles.fullWidthTile, colorStyle]}
+				>
+					<Icon name={icon} color="primary" />
+					<Text variant="labelMedium" align="center" style={styles.label}>
+						{t(`tools.${name}`)}
+					</Text>
+				</Touchable>
+			))}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+	tile: {
+		flexBasis: '30%',
+		flexGrow: 1,
+		alignItems: 'center',
+		gap: spacing.extraSmall,
+		paddingVertical: 10,
+		paddingHorizontal: spacing.extraSmall,
+		borderWidth: 1,
+		borderRadius: borderRadius.large,
+	},
+	fullWidthTile: {
+		flexBasis: '100%',
+		flexDirection: 'row',
+		gap: spacing.medium,
+		paddingHorizontal: spacing.large,
+	},
+	label: { flexShrink: 1 },
+});

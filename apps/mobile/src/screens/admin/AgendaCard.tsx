@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon, type IconName } from '../../components/Icon';
+import { layoutStyles } from '../../components/layoutStyles';
+import { PollStatusChip } from '../../components/PollStatusChip';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { borderRadius, spacing } from '../../theme/theme';
+
+interface AgendaCardProps {
+	title: string;
+	status: 'draft' | 'open' | 'closed';
+	summary: string;
+	summaryIcon: IconName;
+	/** The accessible name of the card as a button. */
+	pressLabel: string;
+	onPress(): void;
+	action: ReactNode;
+}
+
+export function AgendaCard({
+	title,
+	status,
+	summary,
+	summaryIcon,
+	pressLabel,
+	onPress,
+	action,
+}: AgendaCardProps): ReactElement {
+	const isLargeText = useIsLargeText();
+
+	return (
+		<Card style={styles.card}>
+			{/* Behind the content, not around it: a screen reader cannot reach a nested button. */}
+			<Touchable
+				aria-label={pressLabel}
+				onPress={onPress}
+				style={[StyleSheet.absoluteFill, styles.touchable]}
+			/>
+			<View style={[styles.passive, isLargeText ? styles.stackedHeading : styles.heading]}>
+				<Text variant="titleMedium" style={isLargeText ? styles.stackedTitle : layoutStyles.fill}>
+					{title}
+				</Text>
+				<PollStatusChip status={status} />
+			</View>
+			<View style={[layoutStyles.wrappingRow, styles.actions]}>
+				<View style={[styles.passive, styles.summary]}>
+					<Icon name={summaryIcon} size={18} color="onSurfaceVariant" />
+					<Text color="onSurfaceVariant" style={styles.summaryText}>
+						{summary}
+					</Text>
+					<Icon name="chevron-right" size={18} color="onSurfaceVariant" />
+				</View>
+				{action}
+			</View>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { gap: spacing.small, paddingBottom: spacing.small },
+	touchable: { borderRadius: borderRadius.large },
+	passive: { pointerEvents: 'none' },
+	heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.medium },
+	stackedHeading: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: spacing.small },
+	stackedTitle: { alignSelf: 'stretch' },
+	actions: { pointerEvents: 'box-none' },
+	summary: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.extraSmall },
+	summaryText: { flexShrink: 1, marginLeft: 2 },
+});

@@ -1,0 +1,32 @@
+import type { DraftContent, PollView } from '@hallvote/engine';
+import {
+	countCodePoints,
+	decideOutcome,
+	MAX_OPTION_COUNT,
+	MAX_POLL_TITLE_LENGTH,
+	type Tally,
+} from '@hallvote/protocol';
+import { DEFAULT_DRAFT } from './draftDefaults';
+
+/**
+ * Returns a draft with the rules of `poll` and its leading answers as the only options. If more
+ * answers tie than a ballot holds, the options are left empty: any selection would be arbitrary.
+ */
+export function createRunoffDraft(poll: PollView, tally: Tally, title: string): DraftContent {
+	const outcome = decideOutcome(poll, tally);
+	const leadingLabels =
+		'runoffCandidates' in outcome
+			? outcome.runoffCandidates.map(({ label }) => label)
+			: poll.optionLabels;
+
+	return {
+		...DEFAULT_DRAFT,
+		title: countCodePoints(title) <= MAX_POLL_TITLE_LENGTH ? title : poll.title,
+		optionLabels:
+			leadingLabels.length <= MAX_OPTION_COUNT ? leadingLabels : DEFAULT_DRAFT.optionLabels,
+		allowAbstain: poll.allowAbstain,
+		majorityRule: poll.majorityRule,
+		quorum: poll.quorum,
+		isGeofenced: poll.isGeofenced,
+	};
+}
