@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useAnimatedTransition } from '../hooks/useAnimatedTransition';
+import { borderRadius, sizes, spacing, type TextVariant, useAppTheme } from '../theme/theme';
+import { getCircleStyle, layoutStyles } from './layoutStyles';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TRACK_WIDTH = 48;
+const TRACK_PADDING = 3;
+const THUMB_SIZE = 22;
+
+interface SwitchRowProps {
+	label: string;
+	labelVariant?: TextVariant;
+	description?: string;
+	value: boolean;
+	onValueChange(value: boolean): void;
+	isDisabled?: boolean;
+}
+
+/** The whole row is one switch. */
+export function SwitchRow({
+	label,
+	labelVariant = 'bodyLarge',
+	description,
+	value,
+	onValueChange,
+	isDisabled = false,
+}: SwitchRowProps): ReactElement {
+	const { colors } = useAppTheme();
+	const translateX = useAnimatedTransition(
+		value ? TRACK_WIDTH - 2 * TRACK_PADDING - THUMB_SIZE : 0,
+	);
+	const trackColor = value ? colors.primary : colors.outline;
+	const thumbColor = value ? colors.onPrimary : colors.surface;
+
+	return (
+		<Touchable
+			role="switch"
+			aria-label={label}
+			aria-checked={value}
+			accessibilityHint={description}
+			disabled={isDisabled}
+			onPress={() => onValueChange(!value)}
+			style={[layoutStyles.row, styles.row]}
+		>
+			<View style={layoutStyles.fill}>
+				<Text variant={labelVariant} color={isDisabled ? 'onSurfaceVariant' : 'onSurface'}>
+					{label}
+				</Text>
+				{description !== undefined && <Text color="onSurfaceVariant">{description}</Text>}
+			</View>
+			<View style={[styles.track, { backgroundColor: trackColor }, isDisabled && styles.disabled]}>
+				<Animated.View
+					style={[
+						getCircleStyle(THUMB_SIZE),
+						{ backgroundColor: thumbColor, transform: [{ translateX }] },
+					]}
+				/>
+			</View>
+		</Touchable>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { minHeight: sizes.touchTarget, paddingVertical: spacing.extraSmall },
+	track: { width: TRACK_WIDTH, padding: TRACK_PADDING, borderRadius: borderRadius.full },
+	disabled: { opacity: 0.38 },
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+import { useAppTheme } from '../../theme/theme';
+import { MeshBackdrop } from './MeshBackdrop';
+import { PhoneShape } from './PhoneShape';
+import { WarningBadge } from './WarningBadge';
+
+const EXCLAMATION_MARK_PATH = 'M0-8V2M0 7.5V8';
+
+export function FailureIllustration(): ReactElement {
+	const { colors } = useAppTheme();
+
+	return (
+		<MeshBackdrop>
+			<PhoneShape />
+			<Path d="M120 78h30" stroke={colors.primary} strokeWidth={8} />
+			<Path d="M119 98h42M119 114h26" stroke={colors.primaryMuted} strokeWidth={6} />
+			<WarningBadge x={178} y={150} symbolPath={EXCLAMATION_MARK_PATH} />
+		</MeshBackdrop>
+	);
+}

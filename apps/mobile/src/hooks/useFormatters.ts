@@ -1,0 +1,8 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createFormatters, type Formatters } from '../i18n/createFormatters';
+
+export function useFormatters(): Formatters {
+	const { language } = useTranslation().i18n;
+	return useMemo(() => createFormatters(language), [language]);
+}

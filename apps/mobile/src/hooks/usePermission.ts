@@ -1,0 +1,37 @@
+import { useCallback, useEffect, useState } from 'react';
+import type { PermissionName, PermissionStatus } from '../providers/PlatformServices';
+import { useServices } from '../providers/ServicesProvider';
+import { useSnackbar } from '../providers/SnackbarProvider';
+import { useIsForeground } from './useIsForeground';
+
+export interface Permission {
+	/** Undefined until the first check has finished. */
+	status: PermissionStatus | undefined;
+	request(): Promise<PermissionStatus>;
+}
+
+/** Checks again on each return to the foreground, because the user may have been in Settings. */
+export function usePermission(name: PermissionName): Permission {
+	const { permissions } = useServices();
+	const { showError } = useSnackbar();
+	const isForeground = useIsForeground();
+	const [status, setStatus] = useState<PermissionStatus>();
+
+	useEffect(() => {
+		if (!isForeground) return;
+		permissions.checkPermission(name).then((checked) => {
+			// On Android only a request reports `blocked`. A check reports it as `denied`.
+			setStatus((previous) =>
+				previous === 'blocked' && checked === 'denied' ? previous : checked,
+			);
+		}, showError);
+	}, [permissions, name, isForeground, showError]);
+
+	const request = useCallback(async () => {
+		const requested = await permissions.requestPermission(name);
+		setStatus(requested);
+		return requested;
+	}, [permissions, name]);
+
+	return { status, request };
+}

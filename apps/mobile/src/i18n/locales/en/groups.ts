@@ -1,0 +1,38 @@
+export const groups = {
+	tagline: 'Every seat has a say',
+	heading: 'Your groups',
+	scan: 'Scan to join',
+	empty: {
+		title: 'Vote together,\neven with no signal',
+		message: 'Votes pass from phone to phone across the room. No account needed.',
+	},
+	role: { admin: 'Admin', member: 'Member' },
+	relay: 'Relay',
+	bluetoothOnly: 'Bluetooth only',
+	openPolls_zero: 'No open polls',
+	openPolls_one: '{{count, number}} open poll',
+	openPolls_other: '{{count, number}} open polls',
+	menu: { label: 'App menu', language: 'Language' },
+	create: {
+		title: 'Create a group',
+		submit: 'Create group',
+		nameLabel: 'Group name',
+		namePlaceholder: 'Your association or event',
+		nameEmpty: 'Give the group a name.',
+		relayLabel: 'Use the relay',
+		relaySummary: 'Also send votes over the internet',
+		relayDescription:
+			'Reaches late joiners and other rooms. Only your group can read what is sent. With it off, nothing leaves the room.',
+		relayIsFinal: 'You can’t change this later.',
+	},
+	icon: {
+		label: 'Group icon',
+		hint: 'Optional, needs the relay',
+		add: 'Add',
+		addLabel: 'Add group icon',
+		change: 'Change group icon',
+		remove: 'Remove group icon',
+		changed: 'Group icon changed.',
+		removed: 'Group icon removed.',
+	},
+} as const;

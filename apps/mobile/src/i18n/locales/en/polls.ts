@@ -1,0 +1,35 @@
+export const polls = {
+	empty: {
+		title: 'No polls yet',
+		member: 'They appear here as soon as an admin opens one.',
+		disconnected: 'This phone isn’t connected yet. Polls appear once it reaches the group.',
+		admin: 'Write your first question. Nobody sees it until you open it.',
+		action: 'Write a poll',
+	},
+	vote: 'Vote',
+	notVoted: 'Not voted',
+	deliveryLabel: 'Delivery',
+	delivery: {
+		queued: 'Queued',
+		relayed: 'Relayed',
+		seen_zero: 'Seen by peers',
+		seen_one: 'Seen by {{count, number}} peer',
+		seen_other: 'Seen by {{count, number}} peers',
+		counted: 'Counted',
+		notCounted: 'Not counted',
+		superseded: 'Replaced',
+		unconfirmed: 'Not confirmed',
+	},
+	hint: {
+		seeResult: 'See result',
+		awaitingResult: 'Awaiting result',
+		credentialNeeded: 'Voter pass needed',
+	},
+	draft: { hint: 'Only on this phone', edit: 'Edit' },
+	opened: {
+		heading: 'New poll in {{groupName}}',
+		announcement: 'A poll has opened: {{title}}',
+		vote: 'Vote now',
+		view: 'View poll',
+	},
+} as const;

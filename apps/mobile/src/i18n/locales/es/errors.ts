@@ -1,0 +1,40 @@
+import type { Translation } from '../../Translation';
+import type { errors as english } from '../en/errors';
+
+export const errors: Translation<typeof english> = {
+	unexpected: 'Algo salió mal. Vuelve a intentarlo.',
+	storageFailed: 'No se pudo guardar en este teléfono. Libera espacio y vuelve a intentarlo.',
+	storageVersionUnsupported:
+		'Tus datos se guardaron con una versión más reciente de Hallvote. Actualiza la app para abrirlos.',
+	groupNotFound: 'Este grupo ya no está en este teléfono.',
+	groupNameInvalid: 'El nombre del grupo está vacío o es demasiado largo.',
+	inviteInvalid: 'No es una invitación de grupo',
+	adminRequired: 'Solo un administrador puede hacer esto.',
+	memberCodeInvalid: 'No es un código de miembro',
+	memberCodeForOtherGroup: 'Este código de miembro es de otro grupo.',
+	alreadyAdmin: 'Esta persona ya administra el grupo.',
+	geofenceInvalid: 'Esta zona de votación no se puede usar. Vuelve a dibujarla.',
+	relayDisabled: 'Esto necesita el repetidor, que está desactivado en este grupo.',
+	iconInvalid: 'Esta imagen no se puede usar. Elige un JPEG o un PNG.',
+	iconTooLarge: 'Esta imagen es demasiado grande. Elige una más pequeña.',
+	draftNotFound: 'Este borrador ya no existe.',
+	draftInvalid: 'Este borrador está incompleto. Revisa la pregunta y las opciones.',
+	pollNotFound: 'Esta votación no está en este teléfono.',
+	pollClosed: 'Esta votación ya se ha cerrado.',
+	pollStillOpen: 'Cierra primero la votación.',
+	resultAlreadyPublished: 'El resultado ya está publicado.',
+	resultVotesMismatch:
+		'Los votos de este teléfono no coinciden con el resultado publicado. Exporta desde el teléfono que lo publicó.',
+	choiceInvalid: 'Esta respuesta no se admite en esta votación.',
+	positionRequired: 'Se necesita tu ubicación para votar',
+	outsideGeofence: 'Estás fuera de la zona de votación.',
+	credentialRequired: 'Necesitas un pase de votante válido para esta votación.',
+	credentialInvalid: 'No es un pase de votante válido para este grupo',
+	credentialAlreadyHeld: 'Este teléfono ya tiene otro pase de votante.',
+	credentialAlreadyVoided: 'Este pase de votante ya está anulado.',
+	credentialCountInvalid: 'No se puede emitir esa cantidad de pases en un lote.',
+	voidedCredentialLimitReached: 'No se pueden anular más pases en este grupo.',
+	chatTextInvalid: 'El mensaje está vacío o es demasiado largo.',
+	chatNoPeers: 'No hay nadie cerca, así que tu mensaje no se envió.',
+	chatRateLimited: 'Espera un momento antes de enviar otro mensaje.',
+};

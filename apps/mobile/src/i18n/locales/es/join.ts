@@ -1,0 +1,41 @@
+import type { Translation } from '../../Translation';
+import type { join as english } from '../en/join';
+
+export const join: Translation<typeof english> = {
+	invite: {
+		title: 'Escanear y unirse',
+		instruction: 'Apunta al código QR del grupo',
+		paste: 'Pegar enlace de invitación',
+		invalidHint: 'Pide el código a un administrador.',
+	},
+	credential: {
+		title: 'Escanear un pase',
+		instruction: 'Apunta al código QR de tu pase de votante',
+		paste: 'Pegar enlace del pase',
+		invalid: 'No es un pase de votante',
+		otherGroup: 'Este pase es de otro grupo',
+		invalidHint: 'Pide tu pase a un administrador.',
+	},
+	alreadyJoined: 'Ya estás en este grupo.',
+	credentialAdded: 'Pase de votante añadido. No enseñes el papel a nadie.',
+	credentialAlreadyAdded: 'Este pase de votante ya está en este teléfono.',
+	replace: {
+		title: '¿Sustituir tu pase de votante?',
+		message:
+			'Este teléfono ya tiene otro pase de este grupo. Los votos emitidos con él siguen contando, y necesitarías su papel para cambiarlos.',
+		confirm: 'Sustituir el pase',
+		cancel: 'Conservar mi pase',
+	},
+	link: {
+		invite: {
+			title: '¿Unirte a este grupo?',
+			message: 'Únete solo si confías en quien te envió este enlace.',
+			confirm: 'Unirme al grupo',
+		},
+		credential: {
+			title: '¿Usar este pase de votante?',
+			message: 'Permite a este teléfono participar y votar en este grupo.',
+			confirm: 'Usar el pase',
+		},
+	},
+};

@@ -1,0 +1,137 @@
+export const lightColors = {
+	primary: '#145FC2',
+	onPrimary: '#FFFFFF',
+	primaryContainer: '#DCEAFC',
+	onPrimaryContainer: '#0A3466',
+	secondary: '#475A72',
+	onSecondary: '#FFFFFF',
+	secondaryContainer: '#E2E9F3',
+	onSecondaryContainer: '#22344A',
+	tertiary: '#1B7337',
+	onTertiary: '#FFFFFF',
+	tertiaryContainer: '#D9F4E0',
+	onTertiaryContainer: '#0D4A21',
+	error: '#B3261E',
+	onError: '#FFFFFF',
+	errorContainer: '#FCE4E1',
+	onErrorContainer: '#7A1712',
+	background: '#F3F6FA',
+	onBackground: '#14181F',
+	surface: '#FFFFFF',
+	onSurface: '#14181F',
+	surfaceVariant: '#E3E9F1',
+	onSurfaceVariant: '#565C66',
+	outline: '#7A828E',
+	outlineVariant: '#DFE5ED',
+	inverseSurface: '#262B33',
+	inverseOnSurface: '#F1F3F6',
+	inversePrimary: '#8FC1FF',
+	shadow: '#000000',
+	scrim: '#000000',
+	warning: '#8A5600',
+	warningContainer: '#FFF0CC',
+	onWarningContainer: '#5C3A00',
+	header: '#145FC2',
+	onHeader: '#FFFFFF',
+	surfaceDisabled: 'rgba(20, 50, 100, 0.1)',
+	onSurfaceDisabled: 'rgba(20, 34, 60, 0.45)',
+	backdrop: 'rgba(8, 24, 48, 0.55)',
+	illustrationFill: '#145FC2',
+	headerContainer: '#0D4796',
+	onHeaderVariant: '#DCEAFC',
+	accent: '#7DF0C0',
+	onAccent: '#06382A',
+	warningAccent: '#FFC94D',
+	primaryTint: '#EEF4FD',
+	primaryMuted: '#A9C8F2',
+	chartSecondary: '#4C85D2',
+};
+
+export type ColorName = keyof typeof lightColors;
+
+export const darkColors: Record<ColorName, string> = {
+	primary: '#8FC1FF',
+	onPrimary: '#00284F',
+	primaryContainer: '#143A66',
+	onPrimaryContainer: '#DCEAFC',
+	secondary: '#B7C6DA',
+	onSecondary: '#1B2A3C',
+	secondaryContainer: '#2C3746',
+	onSecondaryContainer: '#DDE6F3',
+	tertiary: '#74D490',
+	onTertiary: '#003915',
+	tertiaryContainer: '#153B22',
+	onTertiaryContainer: '#B4EFC4',
+	error: '#FFB4AB',
+	onError: '#5F1410',
+	errorContainer: '#51201C',
+	onErrorContainer: '#FFDAD6',
+	background: '#0B111A',
+	onBackground: '#EBEDF0',
+	surface: '#161E2A',
+	onSurface: '#EBEDF0',
+	surfaceVariant: '#253041',
+	onSurfaceVariant: '#A9B4C3',
+	outline: '#808893',
+	outlineVariant: '#2A3546',
+	inverseSurface: '#EBEDF0',
+	inverseOnSurface: '#1B1E23',
+	inversePrimary: '#1560B8',
+	shadow: '#000000',
+	scrim: '#000000',
+	warning: '#F2C14E',
+	warningContainer: '#42320A',
+	onWarningContainer: '#FFE3A1',
+	header: '#143A6E',
+	onHeader: '#FFFFFF',
+	surfaceDisabled: 'rgba(235, 237, 240, 0.12)',
+	onSurfaceDisabled: 'rgba(235, 237, 240, 0.38)',
+	backdrop: 'rgba(0, 0, 0, 0.6)',
+	headerContainer: '#0C274D',
+	onHeaderVariant: '#C5DAF7',
+	accent: '#7DF0C0',
+	onAccent: '#06382A',
+	warningAccent: '#FFC94D',
+	primaryTint: '#18273C',
+	primaryMuted: '#35598A',
+	chartSecondary: '#5587C7',
+	illustrationFill: '#2A74D6',
+};
+
+export interface AvatarColors {
+	background: string;
+	foreground: string;
+}
+
+export type AvatarPalette = readonly [AvatarColors, ...AvatarColors[]];
+
+export const lightAvatarColors: AvatarPalette = [
+	{ background: '#D6E6FC', foreground: '#145FC2' },
+	{ background: '#CFF1E4', foreground: '#0B6B4D' },
+	{ background: '#FFE8BF', foreground: '#8A5600' },
+	{ background: '#E7DFFB', foreground: '#5F3FBF' },
+	{ background: '#FCDDE4', foreground: '#AD2A54' },
+	{ background: '#D0EEF5', foreground: '#0B6679' },
+];
+
+export const darkAvatarColors: AvatarPalette = [
+	{ background: '#143A66', foreground: '#8FC1FF' },
+	{ background: '#123D31', foreground: '#7DE0B8' },
+	{ background: '#42320A', foreground: '#F2C14E' },
+	{ background: '#32275C', foreground: '#C4B1FF' },
+	{ background: '#4F1E2E', foreground: '#FFA9C0' },
+	{ background: '#103A44', foreground: '#7FD6E8' },
+];
+
+export const presenterColors = {
+	background: '#0A2347',
+	onBackground: '#FFFFFF',
+	onBackgroundVariant: '#B9D1F3',
+	track: '#1D3D6B',
+	bar: '#6FA6F0',
+	accent: '#7DF0C0',
+	onAccent: '#06382A',
+};
+
+/** Scanners need dark modules on a light ground, so both themes use these. */
+export const qrCodeColors = { background: '#FFFFFF', foreground: '#000000' };
