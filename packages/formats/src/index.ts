@@ -15,6 +15,8 @@ export type {
 export { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT } from './import/limits';
 export * from './import/sampleFile';
 export type { OutputFile } from './outputFile';
+export * from './pdf/credentialSlips';
+export * from './pdf/invitePoster';
 export type { TaskControl } from './task';
 export * from './workbook/readWorkbook';
 export { WorkbookTooLargeError } from './workbook/sanitizeArchive';
