@@ -37,6 +37,8 @@ export interface Peer {
 	groupIds: readonly string[];
 	/** As measured by the link's central. */
 	rssi: number;
+	/** Whether this phone is the link's central. */
+	isOutbound: boolean;
 }
 
 export type TransportEvent =
@@ -68,7 +70,7 @@ export interface MeshTransport {
 	onEvent(listener: (event: TransportEvent) => void | Promise<void>): Unsubscribe;
 	peers(): readonly Peer[];
 	state(): TransportState;
-	/** If every outbound slot is in use, replaces one outbound link. This merges clusters. */
+	/** Links to one more peer, even a full one, and then closes any excess link. This merges clusters. */
 	replaceOutboundLink(): void;
 	/** Closes the link to a peer, and avoids reconnecting to it for a while. */
 	disconnectPeer(peerId: string): void;

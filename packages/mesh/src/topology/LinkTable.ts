@@ -1,0 +1,132 @@
+import { type Hex, toHex } from '@hallvote/protocol';
+import type { Environment } from '../environment';
+import type { LocalNode } from '../link/Handshake';
+import type { Admission } from '../link/handshakeMessage';
+import { Link, type LinkListener } from '../link/Link';
+import type { LinkRole } from '../link/membershipProof';
+import type { BleConnection } from '../transport/BleAdapter';
+import {
+	decideAdmission,
+	hasFreeOutboundSlot,
+	listEvictionCandidates,
+	selectDuplicateLink,
+} from './linkPolicy';
+import { selectRandomItem } from './random';
+
+/** Bounds the memory and the connections that phones outside every group can occupy. */
+export const MAX_INBOUND_HANDSHAKE_COUNT = 4;
+export const PEER_BLOCK_DURATION_MS = 30_000;
+
+export interface LinkTableListener extends Pick<LinkListener, 'onMessage'> {
+	/** The link was established, its groups changed, or it closed. */
+	onLinkChange(link: Link): void;
+}
+
+/** Owns every link of this phone, and keeps them within the limits of `linkPolicy`. */
+export class LinkTable {
+	private links: readonly Link[] = [];
+	private readonly blockExpiryTimesMs = new Map<Hex, number>();
+	private isReplacementRequested = false;
+	private readonly linkListener: LinkListener;
+
+	constructor(
+		private readonly localNode: LocalNode,
+		private readonly environment: Environment,
+		private readonly listener: LinkTableListener,
+	) {
+		this.linkListener = {
+			decideAdmission: (link) => this.decideAdmission(link),
+			onEstablished: (link) => this.admitLink(link),
+			onGroupsChanged: listener.onLinkChange,
+			onMessage: listener.onMessage,
+			onClose: listener.onLinkChange,
+		};
+	}
+
+	createLink(connection: BleConnection, role: LinkRole, rssi: number): Link {
+		const { localNode, environment, linkListener: listener } = this;
+		const link = new Link({ connection, role, rssi, localNode, environment, listener });
+		this.links = [...this.links, link];
+		return link;
+	}
+
+	acceptConnection(connection: BleConnection): void {
+		const handshakeCount = this.listOpenLinks().filter(
+			(link) => link.role === 'peripheral' && !link.isEstablished,
+		).length;
+		const link = this.createLink(connection, 'peripheral', 0);
+		if (handshakeCount < MAX_INBOUND_HANDSHAKE_COUNT) link.start();
+		else link.close();
+	}
+
+	isOutboundLinkNeeded(): boolean {
+		return this.isReplacementRequested || hasFreeOutboundSlot(this.listEstablishedLinks());
+	}
+
+	isLinkedOrBlocked(bleId: string, nodeId: Hex | undefined): boolean {
+		if (nodeId && this.blockExpiryTimesMs.has(nodeId)) return true;
+		return this.links.some(
+			(link) =>
+				link.getState() !== 'closed' &&
+				(link.bleId === bleId || (nodeId && link.getPeerNodeId() === nodeId)),
+		);
+	}
+
+	/** Makes the next outbound link a required one. An old link closes only after it is up. */
+	requestReplacement(): void {
+		this.isReplacementRequested = true;
+	}
+
+	blockPeer(link: Link): void {
+		const nodeId = link.getPeerNodeId();
+		const expiryTimeMs = this.environment.clock.getMonotonicTimeMs() + PEER_BLOCK_DURATION_MS;
+		if (nodeId) this.blockExpiryTimesMs.set(nodeId, expiryTimeMs);
+		link.close();
+	}
+
+	announceGroups(): void {
+		for (const link of this.links) link.announceGroups();
+	}
+
+	checkTimeouts(): void {
+		for (const link of this.links) link.checkTimeouts();
+		this.links = this.links.filter((link) => link.getState() !== 'closed');
+		const nowMs = this.environment.clock.getMonotonicTimeMs();
+		this.blockExpiryTimesMs.forEach((expiryTimeMs, nodeId) => {
+			if (expiryTimeMs <= nowMs) this.blockExpiryTimesMs.delete(nodeId);
+		});
+	}
+
+	destroyLinks(): void {
+		const { links } = this;
+		this.links = [];
+		for (const link of links) link.destroy();
+	}
+
+	private listOpenLinks(): Link[] {
+		return this.links.filter((link) => link.getState() === 'open');
+	}
+
+	private listEstablishedLinks(): Link[] {
+		return this.listOpenLinks().filter((link) => link.isEstablished);
+	}
+
+	private decideAdmission(link: Link): Admission | undefined {
+		const nodeId = link.getPeerNodeId();
+		if (nodeId && this.blockExpiryTimesMs.has(nodeId)) return undefined;
+		if (link.role === 'central' && this.isReplacementRequested) return 'required';
+		return decideAdmission(link, this.listOpenLinks());
+	}
+
+	private admitLink(link: Link): void {
+		const localNodeId = toHex(this.localNode.nodeId);
+		const duplicateLink = selectDuplicateLink(link, this.listEstablishedLinks(), localNodeId);
+		duplicateLink?.close();
+		if (duplicateLink === link) return;
+
+		if (link.role === 'central' && !duplicateLink) this.isReplacementRequested = false;
+		const evictionCandidates = listEvictionCandidates(link, this.listEstablishedLinks());
+		selectRandomItem(evictionCandidates, this.environment.random)?.close();
+		this.listener.onLinkChange(link);
+	}
+}
