@@ -1,0 +1,5 @@
+export type { ConnectFault, WriteFault } from './AdapterFaults';
+export * from './radioModel';
+export * from './RadioNetwork';
+export * from './SimulatedBleAdapter';
+export * from './SimulatedConnection';
