@@ -21,6 +21,7 @@ export default defineConfig(({ mode }) => ({
 	worker: { format: 'es' },
 	build: {
 		minify: false,
+		reportCompressedSize: false,
 		rolldownOptions: {
 			external,
 			moduleTypes,

@@ -1,6 +1,6 @@
 import type { Engine } from '@hallvote/engine';
-import type { HeadlessPhone } from '@hallvote/preview/src/headless/HeadlessPhone';
-import type { PhoneSettings } from '@hallvote/preview/src/settings/PhoneSettings';
+import type { HeadlessPhone } from '@hallvote/preview/headless/HeadlessPhone';
+import type { PhoneSettings } from '@hallvote/preview/settings/PhoneSettings';
 import type { JSHandle, Page } from '@playwright/test';
 import QRCode from 'qrcode';
 

@@ -1,4 +1,4 @@
-import { resolveRepositoryPath } from '@hallvote/launcher/src/paths';
+import { resolveRepositoryPath } from '@hallvote/launcher/paths';
 import type { Page } from '@playwright/test';
 
 const BASE_VARIANT = {

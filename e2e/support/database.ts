@@ -1,4 +1,4 @@
-import { DATABASE_URL } from '@hallvote/launcher/src/settings';
+import { DATABASE_URL } from '@hallvote/launcher/settings';
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 

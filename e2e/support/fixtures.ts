@@ -1,4 +1,4 @@
-import type { PhoneSettings } from '@hallvote/preview/src/settings/PhoneSettings';
+import type { PhoneSettings } from '@hallvote/preview/settings/PhoneSettings';
 import { test as baseTest, expect } from '@playwright/test';
 import { Phone } from './Phone';
 

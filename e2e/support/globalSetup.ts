@@ -1,7 +1,7 @@
-import { startBundledPreviewServer } from '@hallvote/launcher/src/previewServer';
-import { startRelayServer } from '@hallvote/launcher/src/relayServer';
-import type { Service } from '@hallvote/launcher/src/Service';
-import { formatLoopbackUrl } from '@hallvote/launcher/src/settings';
+import { startBundledPreviewServer } from '@hallvote/launcher/previewServer';
+import { startRelayServer } from '@hallvote/launcher/relayServer';
+import type { Service } from '@hallvote/launcher/Service';
+import { formatLoopbackUrl } from '@hallvote/launcher/settings';
 import getPort from 'get-port';
 import { createTemporaryDatabase } from './database';
 

@@ -1,5 +1,5 @@
 import type { CreateGroupOptions, DraftContent } from '@hallvote/engine';
-import { SAMPLE_GROUP_NAME } from '@hallvote/preview/src/voters/samplePolls';
+import { SAMPLE_GROUP_NAME } from '@hallvote/preview/voters/samplePolls';
 import {
 	type Choice,
 	createKeyPair,
@@ -7,15 +7,15 @@ import {
 	getOptionId,
 	parseInviteLink,
 } from '@hallvote/protocol';
-import { TestGroup } from '@hallvote/protocol/test/TestGroup';
+import { TestGroup } from '../../packages/protocol/test/TestGroup';
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { Phone } from './Phone';
 
 // Every function here takes headless phones.
 
-export { createLocation, HALL_COORDINATE } from '@hallvote/preview/src/settings/PhoneSettings';
-export { createDraftContent, SAMPLE_POLLS } from '@hallvote/preview/src/voters/samplePolls';
+export { createLocation, HALL_COORDINATE } from '@hallvote/preview/settings/PhoneSettings';
+export { createDraftContent, SAMPLE_POLLS } from '@hallvote/preview/voters/samplePolls';
 
 const LATE_VOTE_DELAY_MS = 3_600_000;
 

@@ -1,3 +1,5 @@
+import './reactNativeVersion';
+
 import { App } from '@hallvote/mobile/src/App';
 import { getI18n } from 'react-i18next';
 import { serveScreenCaptures } from '../camera/screenCapture';

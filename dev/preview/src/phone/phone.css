@@ -50,6 +50,7 @@ body > [style*='safe-area-inset'] {
 	gap: 5px;
 	height: 50px;
 	padding: 0 26px 0 34px;
+	color: transparent;
 	font: 600 15px Inter;
 	-webkit-mask: linear-gradient(black, black) text;
 

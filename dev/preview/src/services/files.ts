@@ -41,9 +41,11 @@ export const fileService: FileService = {
 	readFontFile: async () => readBytes(await fetch(fontUrl)),
 };
 
-/** A shared file is downloaded, and shared text can be copied. */
+/** The share sheet offers to download a file, or to copy text. */
 export const shareService: ShareService = {
 	async shareFile({ fileName, mimeType, bytes }) {
+		const content = { message: fileName, confirmLabel: 'Download', cancelLabel: 'Cancel' };
+		if (!(await showSystemDialog(content))) return 'cancelled';
 		const href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
 		Object.assign(document.createElement('a'), { href, download: fileName }).click();
 		URL.revokeObjectURL(href);
