@@ -1,5 +1,12 @@
 /** Packages that are published only as ES modules, which Jest must transform. */
-const ES_MODULE_PACKAGES = ['@exodus', '@noble', 'uuid', 'robust-predicates', 'tinyqueue'];
+const ES_MODULE_PACKAGES = [
+	'@exodus',
+	'@noble',
+	'uuid',
+	'robust-predicates',
+	'tinyqueue',
+	'nanoevents',
+];
 
 module.exports = {
 	testTimeout: 120_000,

@@ -43,7 +43,8 @@ export interface BeaconFlags {
 export interface EventPayloads {
 	'group.update': GroupSettings;
 	'admin.add': { adminKey: Hex; timestamp: number };
-	'credential.update': { issuedCount: number; voidedKeyPrefixes: Hex[]; timestamp: number };
+	/** The salt keeps two batches of equal size from being one event. */
+	'credential.update': { issuedCount: number; voidedKeyPrefixes: Hex[]; salt: Hex };
 	'poll.upsert': PollDefinition;
 	'poll.state': { pollId: string; status: 'open' | 'closed'; timestamp: number };
 	'poll.result': PollResult;

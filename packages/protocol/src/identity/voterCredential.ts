@@ -4,6 +4,7 @@ import { type SignatureVerifier, verifySignature } from '../crypto/signatureVeri
 import { encodeUtf8, type GetRandomBytes, type Hex } from '../encoding/bytes';
 
 export const VOIDED_KEY_PREFIX_BYTES = 6;
+export const CREDENTIAL_UPDATE_SALT_BYTES = 8;
 
 export interface VoterCredential {
 	/** The seed of the voter key that signs votes in polls that require a credential. */

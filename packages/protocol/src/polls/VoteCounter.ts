@@ -8,7 +8,7 @@ export const VOTE_STATUSES = ['counted', 'late', 'superseded'] as const;
 export type VoteStatus = (typeof VOTE_STATUSES)[number];
 
 /** The higher `seq` takes precedence, then the lower signature. */
-function hasPrecedence(vote: Vote, other: Vote | undefined): boolean {
+export function hasPrecedence(vote: Vote, other: Vote | undefined): boolean {
 	if (other === undefined) return true;
 	if (vote.payload.seq !== other.payload.seq) return vote.payload.seq > other.payload.seq;
 	return vote.signature < other.signature;

@@ -17,7 +17,7 @@ export function getMajorityBase(tally: Tally): number {
 }
 
 /** Abstentions count toward the quorum. */
-export function isQuorumMet(quorum: number | null, tally: Tally): boolean {
+export function isQuorumMet(quorum: number | null, tally: Pick<Tally, 'voterCount'>): boolean {
 	return quorum === null || tally.voterCount >= quorum;
 }
 

@@ -12,6 +12,12 @@ export type PollContentError =
 	| { code: 'titleEmpty' | 'titleTooLong' | 'tooFewOptions' | 'tooManyOptions' | 'quorumInvalid' }
 	| { code: 'optionTooLong' | 'optionDuplicate'; optionIndex: number };
 
+/** Returns only the `PollContent` fields of a draft, a definition or a view. */
+export function selectPollContent(source: PollContent): PollContent {
+	const { title, optionLabels, allowWriteIn, allowAbstain, majorityRule, quorum } = source;
+	return { title, optionLabels, allowWriteIn, allowAbstain, majorityRule, quorum };
+}
+
 /** Trims the texts of `content`, removes their control characters and drops blank options. */
 export function normalizePollContent<Content extends PollContent>(content: Content): Content {
 	return {

@@ -11,7 +11,10 @@ import {
 	unsignedIntegerSchema,
 } from '../../encoding/schemas';
 import { type Coordinate, findGeofenceError, type Geofence } from '../../geofence/geofence';
-import { VOIDED_KEY_PREFIX_BYTES } from '../../identity/voterCredential';
+import {
+	CREDENTIAL_UPDATE_SALT_BYTES,
+	VOIDED_KEY_PREFIX_BYTES,
+} from '../../identity/voterCredential';
 import {
 	MAX_CHAT_TEXT_LENGTH,
 	MAX_CREDENTIAL_BATCH_SIZE,
@@ -90,21 +93,21 @@ export const adminAddCodec: PayloadCodec<'admin.add'> = {
 };
 
 export const credentialUpdateCodec: PayloadCodec<'credential.update'> = {
-	toFields: ({ issuedCount, voidedKeyPrefixes, timestamp }) => [
+	toFields: ({ issuedCount, voidedKeyPrefixes, salt }) => [
 		issuedCount,
 		fromHex(voidedKeyPrefixes.join('')),
-		timestamp,
+		fromHex(salt),
 	],
 	schema: v.pipe(
 		v.strictTuple([
 			v.pipe(unsignedIntegerSchema, v.maxValue(MAX_CREDENTIAL_BATCH_SIZE)),
 			voidedKeyPrefixesSchema,
-			timestampSchema,
+			createHexSchema(CREDENTIAL_UPDATE_SALT_BYTES),
 		]),
-		v.transform(([issuedCount, voidedKeyPrefixes, timestamp]) => ({
+		v.transform(([issuedCount, voidedKeyPrefixes, salt]) => ({
 			issuedCount,
 			voidedKeyPrefixes,
-			timestamp,
+			salt,
 		})),
 	),
 };
