@@ -3,12 +3,22 @@ import type { YieldControl } from '@hallvote/protocol';
 
 const TIME_SLICE_MS = 20;
 
-/** The returned function waits for a timer whenever a time slice has passed since it last did. */
+/**
+ * A time slice starts with a call of the returned function, and ends when a timer next gets to run.
+ * A call waits for that end only if the slice has already lasted `TIME_SLICE_MS`.
+ */
 export function createYieldControl(clock: Clock): YieldControl {
-	let sliceStartMs = clock.getMonotonicTimeMs();
+	let slice: { startTimeMs: number; end: Promise<void> } | undefined;
 	return async () => {
-		if (clock.getMonotonicTimeMs() - sliceStartMs < TIME_SLICE_MS) return;
-		await new Promise<void>((resolve) => clock.setTimer(0, resolve));
-		sliceStartMs = clock.getMonotonicTimeMs();
+		slice ??= {
+			startTimeMs: clock.getMonotonicTimeMs(),
+			end: new Promise((resolve) =>
+				clock.setTimer(0, () => {
+					slice = undefined;
+					resolve();
+				}),
+			),
+		};
+		if (clock.getMonotonicTimeMs() - slice.startTimeMs >= TIME_SLICE_MS) await slice.end;
 	};
 }
