@@ -73,6 +73,17 @@ async def test_warns_once_about_a_group(group, run_job, smtp_server):
     assert len(find_warnings(smtp_server, group)) == 1
 
 
+async def test_warns_again_when_a_raised_quota_fills(group, run_job, smtp_server):
+    await fill_quota(group, 80)
+    await run_job()
+    await run_job(group_quota_bytes=2 * QUOTA_BYTES)
+    await fill_quota(group, 80)
+
+    await run_job(group_quota_bytes=2 * QUOTA_BYTES)
+
+    assert len(find_warnings(smtp_server, group)) == 2
+
+
 async def test_retries_after_a_failed_delivery(group, run_job, smtp_server):
     await fill_quota(group, 80)
     smtp_server.is_refusing = True

@@ -64,7 +64,6 @@ def upgrade() -> None:
             server_default=sa.text("now()"),
             nullable=False,
         ),
-        sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_events_group_id")),
         sa.PrimaryKeyConstraint("group_id", "sequence", name=op.f("pk_events")),
         sa.UniqueConstraint("envelope_hash", name=op.f("uq_events_envelope_hash")),
     )

@@ -11,9 +11,10 @@ from fastapi.openapi.utils import get_openapi
 from pydantic.alias_generators import to_camel
 from pydantic.json_schema import models_json_schema
 
-from hallvote_relay.api import groups, monitoring, socket
+from hallvote_relay.api import groups, monitoring
 from hallvote_relay.api.error_handlers import add_error_handlers
 from hallvote_relay.api.middleware import BodyLimitMiddleware, MetricsMiddleware
+from hallvote_relay.api.socket import SOCKET_PATH, handle_socket
 from hallvote_relay.messages import ClientMessage, ServerMessage
 from hallvote_relay.operators import routes as operator_routes
 from hallvote_relay.operators.authentication import Authenticator
@@ -34,7 +35,6 @@ router = APIRouter(
     generate_unique_id_function=lambda route: to_camel(route.name),
 )
 router.include_router(groups.router)
-router.include_router(socket.router)
 router.include_router(monitoring.router)
 router.include_router(operator_routes.router)
 
@@ -46,8 +46,16 @@ def create_app(settings: Settings) -> FastAPI:
             with run_scheduler(relay.database, settings):
                 yield {"relay": relay, "authenticator": Authenticator(relay.database, settings)}
 
-    app = FastAPI(lifespan=lifespan, openapi_url=None, redirect_slashes=False)
+    app = FastAPI(
+        lifespan=lifespan,
+        openapi_url=None,
+        redirect_slashes=False,
+        # FastAPI would otherwise report each request wherever OpenTelemetry is configured.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
+    )
     app.include_router(router)
+    # A plain Starlette route, because dependency injection would keep 4 KB for each open socket.
+    app.router.add_websocket_route(SOCKET_PATH, handle_socket)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(MetricsMiddleware)

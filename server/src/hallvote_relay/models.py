@@ -50,7 +50,8 @@ class Event(Base):
         Index("ix_events_control", "group_id", "sequence", postgresql_where=IS_CONTROL_EVENT),
     )
 
-    group_id: Mapped[UUID] = mapped_column(ForeignKey(Group.id), primary_key=True)
+    # No foreign key: it would run a trigger for each row, and a group's row is never deleted.
+    group_id: Mapped[UUID] = mapped_column(primary_key=True)
     sequence: Mapped[int] = mapped_column(primary_key=True)
     event_id: Mapped[UUID]
     type: Mapped[str]

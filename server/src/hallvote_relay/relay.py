@@ -11,7 +11,7 @@ from hallvote_relay.live.registry import ChannelRegistry
 from hallvote_relay.rate_limit import RateLimiter
 from hallvote_relay.schemas import Envelope
 from hallvote_relay.settings import Settings
-from hallvote_relay.store.writer import EventWriter
+from hallvote_relay.store.event_store import EventStore
 from hallvote_relay.tokens import check_relay_token
 
 RATE_LIMIT_BURST_SECONDS = 10
@@ -23,7 +23,7 @@ class Relay:
         self.database = Database(settings)
         self.channels = ChannelRegistry(self.database)
         self.listener = NotificationListener(self.database, self.channels)
-        self._writer = EventWriter(self.database, settings.group_quota_bytes)
+        self.events = EventStore(self.database, settings.group_quota_bytes)
         self._rate_limiter = RateLimiter(
             settings.group_rate_limit_per_second,
             capacity=settings.group_rate_limit_per_second * RATE_LIMIT_BURST_SECONDS,
@@ -45,9 +45,8 @@ class Relay:
     async def publish_events(self, group_id: UUID, envelopes: Sequence[Envelope]) -> UUID:
         """Return the group's epoch once `envelopes` are committed."""
         self.check_rate_limit(group_id, cost=len(envelopes))
-        return await self._writer.write_batch(group_id, envelopes)
+        return await self.events.write_events(group_id, envelopes)
 
     async def aclose(self) -> None:
-        await self._writer.wait_until_idle()
         await self.listener.aclose()
         await self.database.aclose()

@@ -8,7 +8,7 @@ from fastapi import APIRouter, Query, Request, Response
 from hallvote_relay.api.dependencies import AuthorizedGroupId, CurrentRelay
 from hallvote_relay.schemas import BatchAck, EventBatch, EventPage, EventQuery, ReceiptQuery
 from hallvote_relay.store.icons import read_icon, write_icon
-from hallvote_relay.store.reader import read_events, read_receipts
+from hallvote_relay.store.reader import read_receipts
 
 ICON_MEDIA_TYPE = "application/octet-stream"
 ICON_CONTENT = {ICON_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}
@@ -33,7 +33,7 @@ async def get_events(
     relay: CurrentRelay, group_id: AuthorizedGroupId, query: Annotated[EventQuery, Query()]
 ) -> EventPage:
     """Return one page of the events after `since`."""
-    return await read_events(relay.database, group_id, query.types, query.since)
+    return await relay.events.read_events(group_id, query.types, query.since)
 
 
 @router.post("/receipts/query")

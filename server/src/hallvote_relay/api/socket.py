@@ -3,10 +3,10 @@
 import asyncio
 from contextlib import suppress
 
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi import WebSocket, WebSocketDisconnect
 
 from hallvote_relay import metrics
-from hallvote_relay.api.dependencies import CurrentRelay, GroupId
+from hallvote_relay.api.dependencies import get_relay
 from hallvote_relay.api.message_socket import MessageSocket
 from hallvote_relay.api.socket_session import SocketSession
 from hallvote_relay.errors import ErrorCode, RelayError
@@ -14,11 +14,12 @@ from hallvote_relay.limits import SUBSCRIBE_TIMEOUT_SECONDS
 from hallvote_relay.live.subscriber import Subscriber
 from hallvote_relay.messages import SubscribeMessage
 
-router = APIRouter()
+SOCKET_PATH = "/ws/groups/{group_id:uuid}"
 
 
-@router.websocket("/ws/groups/{groupId}")
-async def handle_socket(relay: CurrentRelay, group_id: GroupId, websocket: WebSocket) -> None:
+async def handle_socket(websocket: WebSocket) -> None:
+    relay = await get_relay(websocket)
+    group_id = websocket.path_params["group_id"]
     socket = MessageSocket(websocket)
     with metrics.OPEN_SOCKETS.track_inprogress(), suppress(WebSocketDisconnect):
         await websocket.accept()

@@ -21,7 +21,7 @@ from hallvote_relay.messages import (
     WatchReceiptsMessage,
 )
 from hallvote_relay.relay import Relay
-from hallvote_relay.store.reader import read_events, read_receipts
+from hallvote_relay.store.reader import read_receipts
 
 
 @dataclass
@@ -61,9 +61,7 @@ class SocketSession:
     async def _send_stored_events(self, since: int) -> None:
         has_more = True
         while has_more:
-            page = await read_events(
-                self.relay.database, self.group_id, self.subscriber.types, since
-            )
+            page = await self.relay.events.read_events(self.group_id, self.subscriber.types, since)
             await self.socket.send_message(EventMessage.from_page(page))
             since, has_more = page.next_since, page.has_more
 
@@ -95,7 +93,9 @@ class SocketSession:
         self.relay.check_rate_limit(self.group_id)
         added_ids = self.channel.watch_receipts(self.subscriber, vote_ids)
         await self.channel.wait_until_live()
-        since, has_more = 0, bool(added_ids)
+        # A new vote has no receipt yet, and this shared lookup spares it a query of its own.
+        has_more = await self.relay.events.has_receipts(self.group_id, added_ids)
+        since = 0
         while has_more:
             page = await read_receipts(self.relay.database, self.group_id, added_ids, since)
             if page.events:

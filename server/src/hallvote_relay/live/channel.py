@@ -4,6 +4,8 @@ import asyncio
 from collections.abc import Iterable
 from uuid import UUID
 
+import structlog
+
 from hallvote_relay.database import Database
 from hallvote_relay.errors import ErrorCode, RelayError
 from hallvote_relay.live.subscriber import Subscriber
@@ -13,6 +15,8 @@ from hallvote_relay.store.groups import read_head
 from hallvote_relay.store.reader import read_events
 
 READ_RETRY_DELAY_SECONDS = 0.5
+
+logger = structlog.stdlib.get_logger(__name__)
 
 
 class GroupChannel:
@@ -72,12 +76,18 @@ class GroupChannel:
                     await self._deliver_next_page()
                 else:
                     await self._initialize_cursor()
-            except RelayError as error:
-                # Live sockets stay open through an outage, so that they do not all reconnect.
-                if error.body.code is not ErrorCode.UNAVAILABLE or not self._has_cursor.is_set():
-                    self._close_subscribers(error)
+            except Exception as error:
+                self._handle_read_error(error)
                 await asyncio.sleep(READ_RETRY_DELAY_SECONDS)
                 self.request_read()
+
+    def _handle_read_error(self, error: Exception) -> None:
+        if not isinstance(error, RelayError):
+            logger.error("delivery_failed", exc_info=error)
+            self._close_subscribers(RelayError(ErrorCode.UNAVAILABLE, "event delivery failed"))
+        # Live sockets stay open through a database outage, so that they do not all reconnect.
+        elif error.body.code is not ErrorCode.UNAVAILABLE or not self._has_cursor.is_set():
+            self._close_subscribers(error)
 
     async def _initialize_cursor(self) -> None:
         async with self._database.connect() as connection:

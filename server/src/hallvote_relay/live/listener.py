@@ -6,7 +6,7 @@ from uuid import UUID
 
 import structlog
 
-from hallvote_relay.database import DATABASE_ERRORS, Database
+from hallvote_relay.database import Database
 from hallvote_relay.live.registry import ChannelRegistry
 from hallvote_relay.store.groups import NOTIFICATION_CHANNEL
 
@@ -33,7 +33,7 @@ class NotificationListener:
         while True:
             try:
                 await self._listen()
-            except DATABASE_ERRORS as error:
+            except Exception as error:
                 logger.error("listener_disconnected", error=repr(error))
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 

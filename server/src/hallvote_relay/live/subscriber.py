@@ -1,6 +1,7 @@
 """One socket's filter and its bounded queue of outgoing frames."""
 
 import asyncio
+from collections import deque
 from collections.abc import Iterable
 from uuid import UUID
 
@@ -14,7 +15,9 @@ class Subscriber:
         self.types = frozenset(types)
         self.vote_ids: frozenset[UUID] = frozenset()
         self.close_reason: asyncio.Future[RelayError] = asyncio.get_running_loop().create_future()
-        self._frames: asyncio.Queue[str] = asyncio.Queue()
+        # Not an asyncio.Queue, which takes 3 KB for each socket even when it is empty.
+        self._frames: deque[str] = deque()
+        self._frame_waiter: asyncio.Future[None] | None = None
         self._queued_bytes = 0
 
     def enqueue_frame(self, frame: str) -> None:
@@ -25,10 +28,15 @@ class Subscriber:
         # A frame after a dropped one would move the client's cursor past the gap.
         if not self.close_reason.done():
             self._queued_bytes += len(frame)
-            self._frames.put_nowait(frame)
+            self._frames.append(frame)
+            if self._frame_waiter is not None and not self._frame_waiter.done():
+                self._frame_waiter.set_result(None)
 
     async def dequeue_frame(self) -> str:
-        frame = await self._frames.get()
+        if not self._frames:
+            self._frame_waiter = asyncio.get_running_loop().create_future()
+            await self._frame_waiter
+        frame = self._frames.popleft()
         self._queued_bytes -= len(frame)
         return frame
 

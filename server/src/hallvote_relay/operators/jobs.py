@@ -83,6 +83,12 @@ async def send_quota_warnings(database: Database, settings: Settings) -> None:
     quota_bytes = settings.group_quota_bytes
     threshold_bytes = quota_bytes * settings.quota_warning_percent // 100
     async with database.connect() as connection:
+        # After a deletion or a raised quota, the group can be warned about again.
+        await connection.execute(
+            update(Group)
+            .where(Group.stored_bytes < threshold_bytes, Group.is_quota_warning_sent)
+            .values(is_quota_warning_sent=False)
+        )
         recipients = list(await connection.scalars(select(Operator.email)))
         result = await connection.execute(
             select(Group.id, Group.stored_bytes).where(

@@ -89,9 +89,7 @@ async def delete_group_data(connection: AsyncConnection, group_id: UUID) -> None
     result = await connection.execute(
         update(Group)
         .where(Group.id == group_id)
-        .values(
-            epoch=func.gen_random_uuid(), event_count=0, stored_bytes=0, is_quota_warning_sent=False
-        )
+        .values(epoch=func.gen_random_uuid(), event_count=0, stored_bytes=0)
     )
     if result.rowcount == 0:
         raise RelayError(ErrorCode.NOT_FOUND, f"groupId: no group {group_id}")

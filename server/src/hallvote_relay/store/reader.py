@@ -4,7 +4,16 @@ from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnExpressionArgument, Executable, Row, any_, bindparam, func, select
+from sqlalchemy import (
+    ColumnExpressionArgument,
+    Executable,
+    Row,
+    and_,
+    any_,
+    bindparam,
+    func,
+    select,
+)
 
 from hallvote_relay.database import Database
 from hallvote_relay.limits import MAX_EVENTS_PER_PAGE, MAX_PAGE_BYTES
@@ -51,14 +60,15 @@ _HAS_REQUESTED_TYPE = Event.type == any_(bindparam("types"))
 _SELECT_BY_TYPE = _build_page_query(_HAS_REQUESTED_TYPE)
 _SELECT_BY_CONTROL_TYPE = _build_page_query(_HAS_REQUESTED_TYPE, IS_CONTROL_EVENT)
 _SELECT_BY_SEQUENCE = _build_page_query(Event.sequence == any_(bindparam("sequences")))
+_NAMES_REQUESTED_VOTE = and_(
+    ReceiptVote.group_id == bindparam("group_id"),
+    ReceiptVote.vote_id == any_(bindparam("vote_ids")),
+)
+_SELECT_RECEIPTED_VOTE_IDS = select(ReceiptVote.vote_id).distinct().where(_NAMES_REQUESTED_VOTE)
 _SELECT_RECEIPT_SEQUENCES = (
     select(ReceiptVote.sequence)
     .distinct()
-    .where(
-        ReceiptVote.group_id == bindparam("group_id"),
-        ReceiptVote.vote_id == any_(bindparam("vote_ids")),
-        ReceiptVote.sequence > bindparam("since"),
-    )
+    .where(_NAMES_REQUESTED_VOTE, ReceiptVote.sequence > bindparam("since"))
     .order_by(ReceiptVote.sequence)
     .limit(MAX_EVENTS_PER_PAGE + 1)
 )
@@ -96,6 +106,14 @@ async def read_receipts(
             _SELECT_BY_SEQUENCE, {**parameters, "sequences": sequences}
         )
     return _create_page(result.all(), head)
+
+
+async def find_receipted_vote_ids(
+    database: Database, group_id: UUID, vote_ids: list[UUID]
+) -> set[UUID]:
+    async with database.connect() as connection:
+        parameters = {"group_id": group_id, "vote_ids": vote_ids}
+        return set(await connection.scalars(_SELECT_RECEIPTED_VOTE_IDS, parameters))
 
 
 def _create_page(rows: Sequence[Row[*tuple[Any, ...]]], head: GroupHead) -> EventPage:
