@@ -1,10 +1,14 @@
 import type { Hex } from '@hallvote/protocol';
+import { BoundedMap } from '../BoundedMap';
 import type { Environment } from '../environment';
 import type { ScanResult } from '../transport/BleAdapter';
 import { addJitter, selectRandomItem } from './random';
 
 export const RSSI_FLOOR_DBM = -90;
 export const MAX_CANDIDATE_COUNT = 128;
+const ATTEMPT_BOUNDS = { maxEntryCount: MAX_CANDIDATE_COUNT, maxAgeMs: Infinity };
+
+// The first retry is prompt, because a phone may have only one neighbour.
 const INITIAL_BACKOFF_MS = 100;
 const BACKOFF_FACTOR = 4;
 export const MAX_BACKOFF_MS = 30_000;
@@ -15,51 +19,52 @@ interface AttemptRecord {
 	nodeId: Hex | undefined;
 }
 
-/** Sets `key` as the newest entry, and deletes the oldest one beyond `MAX_CANDIDATE_COUNT`. */
-function setBoundedEntry<Value>(map: Map<string, Value>, key: string, value: Value): void {
-	map.delete(key);
-	map.set(key, value);
-	if (map.size <= MAX_CANDIDATE_COUNT) return;
-	const oldestKey = map.keys().next().value;
-	if (oldestKey !== undefined) map.delete(oldestKey);
+/** Returns the preferred candidates, or all of them if none is preferred. */
+function preferCandidates(
+	candidates: ScanResult[],
+	isPreferred: (candidate: ScanResult) => boolean,
+): ScanResult[] {
+	const preferredCandidates = candidates.filter(isPreferred);
+	return preferredCandidates.length > 0 ? preferredCandidates : candidates;
 }
 
 /** The advertisers of the latest scan, and the outcome of earlier connections to each. */
 export class CandidateTable {
-	private readonly scanResults = new Map<string, ScanResult>();
-	private readonly attempts = new Map<string, AttemptRecord>();
+	private scanResults = new Map<string, ScanResult>();
+	private previousScanResults = this.scanResults;
+	private attempts: BoundedMap<string, AttemptRecord>;
 
-	constructor(private readonly environment: Environment) {}
-
-	/** Returns whether the advertiser is new in this scan. */
-	addScanResult(result: ScanResult): boolean {
-		const isNew = !this.scanResults.has(result.bleId);
-		setBoundedEntry(this.scanResults, result.bleId, result);
-		return isNew;
+	constructor(private readonly environment: Environment) {
+		this.attempts = new BoundedMap(environment.clock, ATTEMPT_BOUNDS);
 	}
 
-	clearScanResults(): void {
-		this.scanResults.clear();
+	/** Returns whether the result added a candidate. */
+	addScanResult(result: ScanResult): boolean {
+		const previousCount = this.scanResults.size;
+		if (previousCount < MAX_CANDIDATE_COUNT) this.scanResults.set(result.bleId, result);
+		return this.scanResults.size > previousCount;
+	}
+
+	handleScanStart(): void {
+		this.previousScanResults = this.scanResults;
+		this.scanResults = new Map();
 	}
 
 	clearAttempts(): void {
-		this.attempts.clear();
+		this.attempts = new BoundedMap(this.environment.clock, ATTEMPT_BOUNDS);
 	}
 
 	recordSuccess(bleId: string, nodeId: Hex | undefined): void {
-		setBoundedEntry(this.attempts, bleId, { failureCount: 0, retryTimeMs: 0, nodeId });
+		this.attempts.set(bleId, { failureCount: 0, retryTimeMs: 0, nodeId });
 	}
 
 	recordFailure(bleId: string, nodeId: Hex | undefined): void {
 		const { clock, random } = this.environment;
 		const previous = this.attempts.get(bleId);
-		const failureCount = (previous?.failureCount ?? 0) + 1;
-		const backoffMs = Math.min(
-			INITIAL_BACKOFF_MS * BACKOFF_FACTOR ** (failureCount - 1),
-			MAX_BACKOFF_MS,
-		);
-		setBoundedEntry(this.attempts, bleId, {
-			failureCount,
+		const failureCount = previous?.failureCount ?? 0;
+		const backoffMs = Math.min(INITIAL_BACKOFF_MS * BACKOFF_FACTOR ** failureCount, MAX_BACKOFF_MS);
+		this.attempts.set(bleId, {
+			failureCount: failureCount + 1,
 			retryTimeMs: clock.getMonotonicTimeMs() + addJitter(backoffMs, random),
 			nodeId: nodeId ?? previous?.nodeId,
 		});
@@ -67,7 +72,7 @@ export class CandidateTable {
 
 	/**
 	 * Selects at random, because the strongest signals are the nearest phones, whose links would
-	 * cross a hall in many short hops. A signal below the floor is used only if there is no other.
+	 * cross a hall in many short hops.
 	 */
 	selectCandidate(isExcluded: (bleId: string, nodeId?: Hex) => boolean): ScanResult | undefined {
 		const nowMs = this.environment.clock.getMonotonicTimeMs();
@@ -75,8 +80,12 @@ export class CandidateTable {
 			const attempt = this.attempts.get(bleId);
 			return (!attempt || attempt.retryTimeMs <= nowMs) && !isExcluded(bleId, attempt?.nodeId);
 		});
-		const strongCandidates = candidates.filter(({ rssi }) => rssi >= RSSI_FLOOR_DBM);
-		const pool = strongCandidates.length > 0 ? strongCandidates : candidates;
-		return selectRandomItem(pool, this.environment.random);
+		const strongCandidates = preferCandidates(candidates, ({ rssi }) => rssi >= RSSI_FLOOR_DBM);
+		// A phone that has just come into range is the most likely to need a link.
+		const newCandidates = preferCandidates(
+			strongCandidates,
+			({ bleId }) => !this.previousScanResults.has(bleId),
+		);
+		return selectRandomItem(newCandidates, this.environment.random);
 	}
 }

@@ -40,7 +40,7 @@ export class Connector {
 	) {
 		this.candidates = new CandidateTable(environment);
 		this.scanScheduler = new ScanScheduler(adapter, environment, {
-			onScanStart: () => this.candidates.clearScanResults(),
+			onScanStart: () => this.candidates.handleScanStart(),
 			onScanResult: (result) => {
 				const isNew = this.candidates.addScanResult(result);
 				if (isNew) this.scheduleUpdate();

@@ -1,4 +1,5 @@
 import { type Hex, toHex } from '@hallvote/protocol';
+import { BoundedMap } from '../BoundedMap';
 import type { Environment } from '../environment';
 import type { LocalNode } from '../link/Handshake';
 import type { Admission } from '../link/handshakeMessage';
@@ -7,7 +8,7 @@ import type { LinkRole } from '../link/membershipProof';
 import type { BleConnection } from '../transport/BleAdapter';
 import {
 	decideAdmission,
-	hasFreeOutboundSlot,
+	hasFreeSlot,
 	listEvictionCandidates,
 	selectDuplicateLink,
 } from './linkPolicy';
@@ -15,7 +16,7 @@ import { selectRandomItem } from './random';
 
 /** Bounds the memory and the connections that phones outside every group can occupy. */
 export const MAX_INBOUND_HANDSHAKE_COUNT = 4;
-export const PEER_BLOCK_DURATION_MS = 30_000;
+export const BLOCKED_PEER_BOUNDS = { maxEntryCount: 128, maxAgeMs: 30_000 };
 
 export interface LinkTableListener extends Pick<LinkListener, 'onMessage'> {
 	/** The link was established, its groups changed, or it closed. */
@@ -25,7 +26,7 @@ export interface LinkTableListener extends Pick<LinkListener, 'onMessage'> {
 /** Owns every link of this phone, and keeps them within the limits of `linkPolicy`. */
 export class LinkTable {
 	private links: readonly Link[] = [];
-	private readonly blockExpiryTimesMs = new Map<Hex, number>();
+	private readonly blockedNodeIds: BoundedMap<Hex, true>;
 	private isReplacementRequested = false;
 	private readonly linkListener: LinkListener;
 
@@ -34,6 +35,7 @@ export class LinkTable {
 		private readonly environment: Environment,
 		private readonly listener: LinkTableListener,
 	) {
+		this.blockedNodeIds = new BoundedMap(environment.clock, BLOCKED_PEER_BOUNDS);
 		this.linkListener = {
 			decideAdmission: (link) => this.decideAdmission(link),
 			onEstablished: (link) => this.admitLink(link),
@@ -60,11 +62,11 @@ export class LinkTable {
 	}
 
 	isOutboundLinkNeeded(): boolean {
-		return this.isReplacementRequested || hasFreeOutboundSlot(this.listEstablishedLinks());
+		return this.isReplacementRequested || hasFreeSlot('central', this.listEstablishedLinks());
 	}
 
 	isLinkedOrBlocked(bleId: string, nodeId: Hex | undefined): boolean {
-		if (nodeId && this.blockExpiryTimesMs.has(nodeId)) return true;
+		if (nodeId && this.blockedNodeIds.get(nodeId)) return true;
 		return this.links.some(
 			(link) =>
 				link.getState() !== 'closed' &&
@@ -79,8 +81,7 @@ export class LinkTable {
 
 	blockPeer(link: Link): void {
 		const nodeId = link.getPeerNodeId();
-		const expiryTimeMs = this.environment.clock.getMonotonicTimeMs() + PEER_BLOCK_DURATION_MS;
-		if (nodeId) this.blockExpiryTimesMs.set(nodeId, expiryTimeMs);
+		if (nodeId) this.blockedNodeIds.set(nodeId, true);
 		link.close();
 	}
 
@@ -91,10 +92,6 @@ export class LinkTable {
 	checkTimeouts(): void {
 		for (const link of this.links) link.checkTimeouts();
 		this.links = this.links.filter((link) => link.getState() !== 'closed');
-		const nowMs = this.environment.clock.getMonotonicTimeMs();
-		this.blockExpiryTimesMs.forEach((expiryTimeMs, nodeId) => {
-			if (expiryTimeMs <= nowMs) this.blockExpiryTimesMs.delete(nodeId);
-		});
 	}
 
 	destroyLinks(): void {
@@ -113,7 +110,7 @@ export class LinkTable {
 
 	private decideAdmission(link: Link): Admission | undefined {
 		const nodeId = link.getPeerNodeId();
-		if (nodeId && this.blockExpiryTimesMs.has(nodeId)) return undefined;
+		if (nodeId && this.blockedNodeIds.get(nodeId)) return undefined;
 		if (link.role === 'central' && this.isReplacementRequested) return 'required';
 		return decideAdmission(link, this.listOpenLinks());
 	}

@@ -1,27 +1,25 @@
 import type { Hex } from '@hallvote/protocol';
 import type { Admission } from '../link/handshakeMessage';
 import type { Link } from '../link/Link';
+import type { LinkRole } from '../link/membershipProof';
 
-export const MAX_LINK_COUNT = 7;
-/** Below half of `MAX_LINK_COUNT`, so that a room always has spare inbound capacity. */
-export const MAX_OUTBOUND_LINK_COUNT = 3;
+/**
+ * Seven links in all. Inbound capacity exceeds outbound demand, so a room cannot fill up, and no
+ * number of inbound connections can displace the peers that this phone chose.
+ */
+export const MAX_LINK_COUNT_BY_ROLE: Readonly<Record<LinkRole, number>> = {
+	central: 3,
+	peripheral: 4,
+};
 
-function isOutbound(link: Link): boolean {
-	return link.role === 'central';
-}
-
-export function hasFreeOutboundSlot(links: readonly Link[]): boolean {
-	return links.length < MAX_LINK_COUNT && links.filter(isOutbound).length < MAX_OUTBOUND_LINK_COUNT;
-}
-
-export function hasLinkForGroup(links: readonly Link[], groupId: string): boolean {
-	return links.some((link) => link.getGroupIds().includes(groupId));
+export function hasFreeSlot(role: LinkRole, links: readonly Link[]): boolean {
+	return links.filter((link) => link.role === role).length < MAX_LINK_COUNT_BY_ROLE[role];
 }
 
 /** Whether `link` carries a group that none of the other `links` does. */
 function isOnlyLinkForGroup(link: Link, links: readonly Link[]): boolean {
-	const otherLinks = links.filter((otherLink) => otherLink !== link);
-	return link.getGroupIds().some((groupId) => !hasLinkForGroup(otherLinks, groupId));
+	const otherGroupIds = links.flatMap((other) => (other === link ? [] : other.getGroupIds()));
+	return link.getGroupIds().some((groupId) => !otherGroupIds.includes(groupId));
 }
 
 /** `openLinks` includes the links whose handshake is in progress. */
@@ -30,10 +28,7 @@ export function decideAdmission(newLink: Link, openLinks: readonly Link[]): Admi
 		({ isEstablished, admission }) => isEstablished || (admission && admission !== 'refused'),
 	);
 	if (isOnlyLinkForGroup(newLink, admittedLinks)) return 'required';
-	const hasFreeSlot = isOutbound(newLink)
-		? hasFreeOutboundSlot(admittedLinks)
-		: admittedLinks.length < MAX_LINK_COUNT;
-	return hasFreeSlot ? 'accepted' : 'refused';
+	return hasFreeSlot(newLink.role, admittedLinks) ? 'accepted' : 'refused';
 }
 
 /** Of two links to one peer, returns the one to close. The peer selects the same one. */
@@ -51,14 +46,10 @@ export function selectDuplicateLink(
 	return newLink.role === retainedRole ? oldLink : newLink;
 }
 
-/** If `links`, which include `newLink`, exceed a limit, returns those of which one must close. */
+/** If `newLink` exceeds its role's limit, returns the other links of which one must close. */
 export function listEvictionCandidates(newLink: Link, links: readonly Link[]): Link[] {
-	const hasExcessOutboundLink = links.filter(isOutbound).length > MAX_OUTBOUND_LINK_COUNT;
-	if (!hasExcessOutboundLink && links.length <= MAX_LINK_COUNT) return [];
-	// Otherwise an inbound link closes: its central has shown that it can connect to another phone.
-	const candidates = links.filter(
-		(link) => link !== newLink && isOutbound(link) === hasExcessOutboundLink,
-	);
+	const candidates = links.filter((link) => link !== newLink && link.role === newLink.role);
+	if (hasFreeSlot(newLink.role, candidates)) return [];
 	const redundantLinks = candidates.filter((link) => !isOnlyLinkForGroup(link, links));
 	return redundantLinks.length > 0 ? redundantLinks : candidates;
 }
