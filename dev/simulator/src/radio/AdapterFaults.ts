@@ -13,8 +13,9 @@ export interface AdapterFaults {
 	isPeripheralCloseIgnored?: boolean;
 	/** Called at each scan start. If it returns true, that scan reports nothing. */
 	isScanSuppressed?(): boolean;
+	isAdvertiserHidden?(bleId: string): boolean;
 	getConnectFault?(): ConnectFault | undefined;
-	getWriteFault?(connection: SimulatedConnection, frame: Uint8Array): WriteFault | undefined;
+	getWriteFault?(connection: SimulatedConnection): WriteFault | undefined;
 	/** Takes over every call from the Bluetooth stack into the app, for example to delay it. */
 	interceptCallback?(callback: () => void): void;
 }

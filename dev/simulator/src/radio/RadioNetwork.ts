@@ -90,13 +90,21 @@ export class RadioNetwork {
 		while (results.length < MAX_SCAN_REPORT_RESULT_COUNT) {
 			const adapter = this.removeRandomItem(remainingAdapters);
 			if (!adapter) break;
-			if (adapter === scanner || !adapter.isAdvertising || !this.isInRange(scanner, adapter))
-				continue;
+			if (!this.isDiscoverable(adapter, scanner)) continue;
 			const distanceMeters = getDistanceMeters(scanner.position, adapter.position);
 			const rssi = computeRssi(distanceMeters, this.profile.rangeMeters);
 			results.push({ bleId: adapter.bleId, rssi });
 		}
 		return results;
+	}
+
+	private isDiscoverable(adapter: SimulatedBleAdapter, scanner: SimulatedBleAdapter): boolean {
+		return (
+			adapter !== scanner &&
+			adapter.isAdvertising &&
+			this.isInRange(scanner, adapter) &&
+			!scanner.faults.isAdvertiserHidden?.(adapter.bleId)
+		);
 	}
 
 	private removeRandomItem<Item>(items: Item[]): Item | undefined {

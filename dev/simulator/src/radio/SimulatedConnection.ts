@@ -6,9 +6,10 @@ import type { SimulatedBleAdapter } from './SimulatedBleAdapter';
 /** One app's handle to a `RadioLink`. */
 export class SimulatedConnection implements BleConnection {
 	readonly maxFrameLength: number;
+	isOpen = true;
 	writeCount = 0;
+	receivedFrameCount = 0;
 
-	private isOpen = true;
 	private listener?: BleConnectionListener;
 	private undeliveredEvents: (Uint8Array | 'close')[] = [];
 
@@ -34,7 +35,7 @@ export class SimulatedConnection implements BleConnection {
 					`frameLength ${frame.length} exceeds maxFrameLength ${this.maxFrameLength}`,
 				);
 			}
-			const fault = this.adapter.faults.getWriteFault?.(this, frame);
+			const fault = this.adapter.faults.getWriteFault?.(this);
 			this.writeCount += 1;
 			if (fault === 'disconnect') this.link.disconnect();
 			if (fault === 'disconnect' || fault === 'reject') reject(createGattError());
@@ -67,6 +68,7 @@ export class SimulatedConnection implements BleConnection {
 			this.release();
 			this.listener.onClose();
 		} else {
+			this.receivedFrameCount += 1;
 			this.listener.onFrame(event);
 		}
 	}

@@ -1,4 +1,4 @@
-export type { ConnectFault, WriteFault } from './AdapterFaults';
+export type { AdapterFaults, ConnectFault, WriteFault } from './AdapterFaults';
 export * from './radioModel';
 export * from './RadioNetwork';
 export * from './SimulatedBleAdapter';

@@ -1,0 +1,59 @@
+import { runSimulation } from '../../harness/runSimulation';
+import type { Simulation } from '../../harness/Simulation';
+import type { SimulatedConnection } from '../../radio';
+import { SCENARIOS } from '..';
+
+/** Longer than the link timeout, so a connection that receives nothing for this long has leaked. */
+const LEAK_OBSERVATION_MS = 30_000;
+
+function listConnections({ phones }: Simulation) {
+	return phones.flatMap(({ adapter }) => [...adapter.connections]);
+}
+
+/** Runs a scenario without churn, so that every vote must arrive, and then looks for leaks. */
+export async function runScenario(name: keyof typeof SCENARIOS, deviceCount: number, seed = 1) {
+	const scenario = SCENARIOS[name]();
+	let endTimeMs = Infinity;
+	let initialFrameCounts: Map<SimulatedConnection, number> | undefined;
+	let silentConnections: SimulatedConnection[] = [];
+	let finishedSimulation!: Simulation;
+
+	const report = await runSimulation({
+		deviceCount,
+		seed,
+		scenario: {
+			...scenario,
+			configurePhones(phones, random) {
+				for (const phone of phones) phone.hasChurn = false;
+				scenario.configurePhones?.(phones, random);
+			},
+			isComplete(simulation) {
+				const nowMs = simulation.clock.getMonotonicTimeMs();
+				if (!initialFrameCounts && (scenario.isComplete?.(simulation) ?? true)) {
+					endTimeMs = nowMs + LEAK_OBSERVATION_MS;
+					initialFrameCounts = new Map(
+						listConnections(simulation).map((connection) => [
+							connection,
+							connection.receivedFrameCount,
+						]),
+					);
+				}
+				return nowMs >= endTimeMs;
+			},
+			getMetrics(simulation) {
+				finishedSimulation = simulation;
+				silentConnections = listConnections(simulation).filter(
+					(connection) => connection.receivedFrameCount === initialFrameCounts?.get(connection),
+				);
+				return scenario.getMetrics?.(simulation) ?? {};
+			},
+		},
+	});
+
+	const connectionsAfterStop = listConnections(finishedSimulation);
+	return {
+		...report,
+		isComplete: finishedSimulation.clock.getMonotonicTimeMs() >= endTimeMs,
+		leakedConnectionCount: silentConnections.length + connectionsAfterStop.length,
+	};
+}
