@@ -2,11 +2,11 @@ import { DATABASE_URL } from '@hallvote/launcher/settings';
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 
-export async function queryDatabase(databaseUrl: string, sql: string) {
+export async function queryDatabase(databaseUrl: string, sql: string, values: unknown[] = []) {
 	const client = new pg.Client(databaseUrl);
 	await client.connect();
 	try {
-		return (await client.query(sql)).rows;
+		return (await client.query(sql, values)).rows;
 	} finally {
 		await client.end();
 	}
