@@ -7,6 +7,7 @@ import { UnroutedVoteQueue } from '../events/UnroutedVoteQueue';
 import { DraftStore } from '../polls/DraftStore';
 import { OwnVoteTracker } from '../polls/OwnVoteTracker';
 import { PollClocks } from '../polls/PollClocks';
+import { RecentPolls } from '../polls/RecentPolls';
 import { TallyPublisher } from '../polls/TallyPublisher';
 import { VoteStore } from '../polls/VoteStore';
 import { ChatChannel } from './ChatChannel';
@@ -21,6 +22,7 @@ export class GroupSession {
 	/** Serialises the user's commands, so that a repeated tap sees the effect of the first. */
 	readonly commandMutex = new Mutex();
 	readonly pollClocks: PollClocks;
+	readonly recentPolls: RecentPolls;
 	readonly votes: VoteStore;
 	readonly ownVotes: OwnVoteTracker;
 	readonly unroutedVotes: UnroutedVoteQueue;
@@ -37,8 +39,9 @@ export class GroupSession {
 		readonly controlLog: ControlLog,
 	) {
 		this.pollClocks = new PollClocks(context);
+		this.recentPolls = new RecentPolls(context);
 		this.votes = new VoteStore(context);
-		this.ownVotes = new OwnVoteTracker(context);
+		this.ownVotes = new OwnVoteTracker(context, this.recentPolls);
 		this.unroutedVotes = new UnroutedVoteQueue(context);
 		this.drafts = new DraftStore(context);
 		this.icon = new GroupIcon(context);

@@ -8,7 +8,6 @@ import {
 } from '@hallvote/mesh';
 import type { BeaconFlags, VerifiedEvent } from '@hallvote/protocol';
 import type { ControlLog } from '../events/ControlLog';
-import { RecentPolls } from '../polls/RecentPolls';
 import type { EventLog } from '../storage/EventLog';
 import type { RecordTable } from '../storage/RecordTable';
 import type { GroupSession } from './GroupSession';
@@ -30,8 +29,7 @@ export class MeshAdapter implements MeshGroup {
 	private isLarge: boolean;
 
 	constructor(private readonly session: GroupSession) {
-		const { context, receiver, tallies, votes } = session;
-		const recentPolls = new RecentPolls(context);
+		const { context, receiver, recentPolls, tallies, votes } = session;
 		this.groupId = context.groupId;
 		this.linkKey = context.keys.linkKey;
 		this.ownVotes = session.ownVotes;

@@ -20,6 +20,7 @@ import {
 	selectEffectiveVotes,
 } from './deliveryState';
 import { getVoterIdentity } from './eligibility';
+import type { RecentPolls } from './RecentPolls';
 
 /** Earlier votes are kept because one of them stands if the later ones turn out to be late. */
 const MAX_OWN_VOTES_PER_POLL = 10;
@@ -36,7 +37,10 @@ export class OwnVoteTracker implements OwnVotes {
 	private readonly writtenVoteIds = new Set<string>();
 	private readonly mutex = new Mutex();
 
-	constructor(private readonly context: GroupContext) {
+	constructor(
+		private readonly context: GroupContext,
+		private readonly recentPolls: RecentPolls,
+	) {
 		this.table = context.openTable('ownVotes');
 		for (const [pollId, storedVotes] of this.table.listEntries()) {
 			const votes = storedVotes.map((vote) => ({
@@ -84,9 +88,12 @@ export class OwnVoteTracker implements OwnVotes {
 
 	listUnconfirmedVotes(adminKey?: Hex): VerifiedEvent<'vote'>[] {
 		return this.listEffectiveVotes()
-			.filter((vote) =>
-				needsReceipt(this.context.requirePoll(vote.event.payload.pollId), vote, adminKey),
-			)
+			.filter((vote) => {
+				const poll = this.context.requirePoll(vote.event.payload.pollId);
+				// One receipt suffices in an old poll, or a new admin would be sent every vote ever cast.
+				const isSettled = !this.recentPolls.isRecent(poll.id) && !needsReceipt(poll, vote);
+				return !isSettled && needsReceipt(poll, vote, adminKey);
+			})
 			.map((vote) => vote.event);
 	}
 

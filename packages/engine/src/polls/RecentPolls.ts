@@ -18,10 +18,12 @@ export class RecentPolls {
 		});
 	}
 
+	isRecent(pollId: string): boolean {
+		return this.getAgeMs(pollId) < RECENT_PERIOD_MS;
+	}
+
 	listPollIds(): string[] {
-		return [...this.lastActivityAt.keys()].filter(
-			(pollId) => this.getAgeMs(pollId) < RECENT_PERIOD_MS,
-		);
+		return [...this.lastActivityAt.keys()].filter((pollId) => this.isRecent(pollId));
 	}
 
 	private recordActivity(pollId: string): void {
