@@ -7,6 +7,7 @@ import { verifySynchronously } from '@hallvote/protocol/test/synchronousVerifier
 import { createEngine, type Engine, type RelayNetwork } from '../src';
 import { InMemorySecureStorage, InMemoryStorage } from './InMemoryStorage';
 import { offlineRelayNetwork } from './offlineRelayNetwork';
+import { recordMeshGroups } from './recordMeshGroups';
 import { ViewRecorder } from './ViewRecorder';
 
 /** A real engine and mesh over in-memory storage and a fake transport. Call `start` first. */
@@ -20,8 +21,8 @@ export class TestPhone {
 	relayNetwork: RelayNetwork = offlineRelayNetwork;
 	engine!: Engine;
 	views!: ViewRecorder;
+	getMeshGroup!: (groupId: string) => MeshGroup;
 	private readonly random: SeededRandom;
-	private readonly meshGroups = new Map<string, MeshGroup>();
 
 	constructor(
 		private readonly virtualClock: VirtualClock,
@@ -42,11 +43,7 @@ export class TestPhone {
 		};
 		const environment = { clock, random: this.random, logger };
 		const mesh = createMesh(this.transport, environment);
-		const addGroup = mesh.addGroup.bind(mesh);
-		mesh.addGroup = (group): void => {
-			this.meshGroups.set(group.groupId, group);
-			addGroup(group);
-		};
+		this.getMeshGroup = recordMeshGroups(mesh);
 		const { storage, secureStorage, relayNetwork } = this;
 		this.engine = await createEngine({
 			...environment,
@@ -62,13 +59,6 @@ export class TestPhone {
 	async restart(): Promise<void> {
 		await this.engine.stop();
 		await this.start();
-	}
-
-	/** The group as the engine presents it to the mesh. */
-	getMeshGroup(groupId: string): MeshGroup {
-		const group = this.meshGroups.get(groupId);
-		if (!group) throw new Error(`groupId ${groupId} was not added to the mesh`);
-		return group;
 	}
 
 	/** Passes an envelope to the engine as a neighbour would, without forwarding it. */

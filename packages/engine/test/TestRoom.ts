@@ -1,19 +1,14 @@
 import { VirtualClock } from '@hallvote/mesh/test/VirtualClock';
-import { type Choice, getOptionId } from '@hallvote/protocol';
-import { TEST_POLL_CONTENT, TEST_START_TIME_MS } from '@hallvote/protocol/test/TestGroup';
+import type { Choice } from '@hallvote/protocol';
+import { TEST_START_TIME_MS } from '@hallvote/protocol/test/TestGroup';
 import type { DraftContent } from '../src';
+import { TEST_DRAFT } from './testContent';
 import { TestPhone } from './TestPhone';
 
 /** Long enough for an event to cross a few fake links and for its receipt to return. */
 const SETTLE_TIME_MS = 5_000;
 
-export const TEST_DRAFT: DraftContent = {
-	...TEST_POLL_CONTENT,
-	isGeofenced: false,
-	requiresCredential: true,
-};
-export const YES: Choice = { kind: 'option', value: getOptionId(0) };
-export const NO: Choice = { kind: 'option', value: getOptionId(1) };
+export * from './testContent';
 
 /** One group, its creator, and any members that a test adds, on one virtual clock. */
 export class TestRoom {

@@ -7,7 +7,7 @@ import type { EventPayloads, EventType, SignedEvent, SignedEventOf } from './eve
 import { decodePayload, encodePayload } from './payloadEncoding';
 
 /** A vote signs text, so that an export can be checked from its columns alone. */
-function encodeVoteMessage(
+export function encodeVoteMessage(
 	groupId: string,
 	{ pollId, seq, ts, kind, value }: VotePayload,
 ): Uint8Array {
