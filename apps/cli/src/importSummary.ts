@@ -11,7 +11,8 @@ const FILE_ERROR_MESSAGES: Record<ImportFileError, string> = {
 	too_many_rows: `the file has more than ${MAX_IMPORT_ROW_COUNT} rows`,
 	missing_header: 'no row names both a "title" column and an "options" column',
 	no_rows: 'the file holds no polls',
-	invalid_json: 'the file is not a JSON array, or a JSON object with a "polls" array',
+	invalid_json:
+		'expected a JSON array or an object with a "polls" array, without comments or trailing commas',
 	unsupported_encoding: 'the text is not UTF-8; save it as "CSV UTF-8" or as an Excel workbook',
 	file_too_large: `the file exceeds ${MAX_IMPORT_FILE_BYTES} bytes, or is too large once unzipped`,
 	unreadable_file: 'the file is damaged, has a password, or is not Excel, CSV or JSON',

@@ -15,7 +15,9 @@ import {
 	type VotePayload,
 } from '@hallvote/protocol';
 import { TEST_START_TIME_MS, TestGroup } from '@hallvote/protocol/test/TestGroup';
-import type { ExportSource } from '../src';
+import { createExportFile, type ExportFormat, type ExportSource, type OutputFile } from '../src';
+import { TEST_MINUTES_LABELS } from './minutesLabels';
+import { UNINTERRUPTED_TASK } from './tasks';
 
 export const CLOSED_AT_MS: number = TEST_START_TIME_MS + 120_000;
 const PUBLISHED_AT_MS = CLOSED_AT_MS + 60_000;
@@ -107,6 +109,10 @@ export class TestMeeting {
 					lateVotes: counter.listLateVotes(),
 				})),
 		};
+	}
+
+	exportPolls(format: ExportFormat, task = UNINTERRUPTED_TASK): Promise<OutputFile> {
+		return createExportFile(this.getExportSource(), { format, labels: TEST_MINUTES_LABELS }, task);
 	}
 
 	private getPollEntry(pollId: string): { poll: Poll; counter: VoteCounter } {

@@ -9,6 +9,8 @@ import { findTable, readTableRecord, type TableCell, type TableRow } from './tab
 const DELIMITERS = [',', ';', '\t'];
 const SEPARATOR_DIRECTIVE = /^"?sep=([,;\t])"?[,;\t ]*\n/i;
 const NON_BLANK_CHARACTER = /[^\s,;"]/;
+/** People type a space after a delimiter, and the parser then takes the quotes as text. */
+const INDENTED_QUOTED_CELL = /^ +"([^"]*(?:""[^"]*)*)" *$/;
 const ROWS_PER_SLICE = 100;
 
 interface DelimitedRow extends TableRow {
@@ -19,7 +21,8 @@ interface DelimitedRow extends TableRow {
 
 function collectCells(texts: string[]): Map<number, TableCell> {
 	const cells = new Map<number, TableCell>();
-	texts.forEach((text, columnIndex) => {
+	texts.forEach((parsedText, columnIndex) => {
+		const text = INDENTED_QUOTED_CELL.exec(parsedText)?.[1]?.replace(/""/g, '"') ?? parsedText;
 		if (text.trim() !== '') cells.set(columnIndex, { text });
 	});
 	return cells;

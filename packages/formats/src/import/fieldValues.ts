@@ -58,6 +58,6 @@ export function isDateText(text: string): boolean {
 
 export function parseQuorum(text: string): number | null | undefined {
 	if (NO_QUORUM.findValue(text)) return null;
-	const integerText = INTEGER.exec(text)?.[1];
+	const integerText = INTEGER.exec(text.normalize('NFKC'))?.[1];
 	return integerText === undefined ? undefined : Number(integerText.replace(/\D/g, ''));
 }

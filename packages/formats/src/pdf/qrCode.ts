@@ -5,6 +5,7 @@ import {
 	popGraphicsState,
 	pushGraphicsState,
 } from '@cantoo/pdf-lib';
+import { zlibSync } from 'fflate';
 import { type Bitmap2D, correction, generate, mode } from 'lean-qr';
 import type { Point } from './Canvas';
 
@@ -43,7 +44,9 @@ export function drawQrCode(page: PDFPage, link: string, topLeft: Point, sideLeng
 		mask: MASK_PATTERN,
 	});
 	const { context } = page.doc;
-	const image = context.flateStream(rasterizeModules(modules), {
+	// `context.flateStream` has no level option, and its default takes several times as long.
+	const image = context.stream(zlibSync(rasterizeModules(modules), { level: 1 }), {
+		Filter: 'FlateDecode',
 		Type: 'XObject',
 		Subtype: 'Image',
 		Width: modules.size * PIXELS_PER_MODULE,
