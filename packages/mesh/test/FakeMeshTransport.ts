@@ -16,6 +16,7 @@ type Listener = (event: TransportEvent) => void | Promise<void>;
 /** Both ends share one object. */
 interface FakeLink {
 	peerId: string;
+	central: FakeMeshTransport;
 	/** Empty while either end is stopped. */
 	groupIds: string[];
 	unacknowledgedMessages: Set<OutboundMessage>;
@@ -42,7 +43,12 @@ export class FakeMeshTransport implements MeshTransport {
 	/** The link is open whenever both ends are started and have a group in common. */
 	connect(remote: FakeMeshTransport): void {
 		if (this.links.has(remote)) return;
-		const link: FakeLink = { peerId: '', groupIds: [], unacknowledgedMessages: new Set() };
+		const link: FakeLink = {
+			peerId: '',
+			central: this,
+			groupIds: [],
+			unacknowledgedMessages: new Set(),
+		};
 		this.links.set(remote, link);
 		remote.links.set(this, link);
 		this.updateLinks();
@@ -105,7 +111,12 @@ export class FakeMeshTransport implements MeshTransport {
 	peers(): readonly Peer[] {
 		return Array.from(this.links.values())
 			.filter(({ groupIds }) => groupIds.length > 0)
-			.map(({ peerId, groupIds }) => ({ peerId, groupIds, rssi: FAKE_RSSI }));
+			.map(({ peerId, groupIds, central }) => ({
+				peerId,
+				groupIds,
+				rssi: FAKE_RSSI,
+				isOutbound: central === this,
+			}));
 	}
 
 	state(): TransportState {

@@ -20,8 +20,9 @@ export interface SimulationReport
 	exportSource?: ExportSource;
 }
 
-async function publishResult({ admin, groupId, pollId }: Simulation): Promise<ExportSource> {
-	await admin.engine.closePoll(groupId, pollId);
+async function publishResult(simulation: Simulation): Promise<ExportSource> {
+	const { admin, groupId, pollId } = simulation;
+	if (simulation.getPoll(admin)?.status === 'open') await admin.engine.closePoll(groupId, pollId);
 	await admin.engine.publishResult(groupId, pollId);
 	return admin.engine.getExportSource(groupId, [pollId]);
 }
