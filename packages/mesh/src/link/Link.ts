@@ -44,6 +44,7 @@ export class Link {
 	/** Stays true after the link has closed. */
 	isEstablished = false;
 	admission?: Admission;
+	peerAdmission?: Admission;
 
 	private readonly stream: MessageStream;
 	private readonly challenge: Uint8Array;
@@ -154,6 +155,7 @@ export class Link {
 		if (!this.admission) throw new LinkProtocolError('admission precedes proofs');
 		if (this.isEstablished) throw new LinkProtocolError('admission is repeated');
 		if (this.role === 'peripheral') this.rssi = peerRssi;
+		this.peerAdmission = peerAdmission;
 		this.isEstablished = isLinkAdmitted(this.admission, peerAdmission);
 		if (this.isEstablished) this.options.listener.onEstablished(this);
 		else this.close();

@@ -89,9 +89,9 @@ export class MessageStream {
 	}
 
 	/** Disconnects without waiting for any write. */
-	destroy(): void {
+	destroy(error?: unknown): void {
 		if (this.state === 'closed') return;
-		this.close();
+		this.close(error);
 		this.state = 'closed';
 		this.connection.close();
 	}
@@ -144,8 +144,7 @@ export class MessageStream {
 	private requestWrite(): void {
 		if (this.isWriting) return;
 		this.isWriting = true;
-		// A write fails whenever a peer moves out of range, so that is not reported as an error.
-		this.writeFrames().catch(() => this.destroy());
+		this.writeFrames().catch((error: unknown) => this.destroy(error));
 	}
 
 	private async writeFrames(): Promise<void> {

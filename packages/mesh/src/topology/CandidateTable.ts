@@ -2,6 +2,7 @@ import type { Hex } from '@hallvote/protocol';
 import { BoundedMap } from '../BoundedMap';
 import type { Environment } from '../environment';
 import type { ScanResult } from '../transport/BleAdapter';
+import { preferItems } from './preferItems';
 import { addJitter, selectRandomItem } from './random';
 
 export const RSSI_FLOOR_DBM = -90;
@@ -17,15 +18,6 @@ interface AttemptRecord {
 	failureCount: number;
 	retryTimeMs: number;
 	nodeId: Hex | undefined;
-}
-
-/** Returns the preferred candidates, or all of them if none is preferred. */
-function preferCandidates(
-	candidates: ScanResult[],
-	isPreferred: (candidate: ScanResult) => boolean,
-): ScanResult[] {
-	const preferredCandidates = candidates.filter(isPreferred);
-	return preferredCandidates.length > 0 ? preferredCandidates : candidates;
 }
 
 /** The advertisers of the latest scan, and the outcome of earlier connections to each. */
@@ -80,9 +72,9 @@ export class CandidateTable {
 			const attempt = this.attempts.get(bleId);
 			return (!attempt || attempt.retryTimeMs <= nowMs) && !isExcluded(bleId, attempt?.nodeId);
 		});
-		const strongCandidates = preferCandidates(candidates, ({ rssi }) => rssi >= RSSI_FLOOR_DBM);
+		const strongCandidates = preferItems(candidates, ({ rssi }) => rssi >= RSSI_FLOOR_DBM);
 		// A phone that has just come into range is the most likely to need a link.
-		const newCandidates = preferCandidates(
+		const newCandidates = preferItems(
 			strongCandidates,
 			({ bleId }) => !this.previousScanResults.has(bleId),
 		);

@@ -2,6 +2,7 @@ import type { Hex } from '@hallvote/protocol';
 import type { Admission } from '../link/handshakeMessage';
 import type { Link } from '../link/Link';
 import type { LinkRole } from '../link/membershipProof';
+import { preferItems } from './preferItems';
 
 /**
  * Seven links in all. Inbound capacity exceeds outbound demand, so a room cannot fill up, and no
@@ -50,6 +51,6 @@ export function selectDuplicateLink(
 export function listEvictionCandidates(newLink: Link, links: readonly Link[]): Link[] {
 	const candidates = links.filter((link) => link !== newLink && link.role === newLink.role);
 	if (hasFreeSlot(newLink.role, candidates)) return [];
-	const redundantLinks = candidates.filter((link) => !isOnlyLinkForGroup(link, links));
-	return redundantLinks.length > 0 ? redundantLinks : candidates;
+	const redundantLinks = preferItems(candidates, (link) => !isOnlyLinkForGroup(link, links));
+	return preferItems(redundantLinks, (link) => link.peerAdmission !== 'required');
 }
