@@ -5,6 +5,7 @@ import { SCENARIOS } from '..';
 
 /** Longer than the link timeout, so a connection that receives nothing for this long has leaked. */
 const LEAK_OBSERVATION_MS = 30_000;
+const RADIO_FAULT_WARNINGS = ['Advertising failed to start', 'Closing a link after an error'];
 
 function listConnections({ phones }: Simulation) {
 	return phones.flatMap(({ adapter }) => [...adapter.connections]);
@@ -56,4 +57,18 @@ export async function runScenario(name: keyof typeof SCENARIOS, deviceCount: num
 		isComplete: finishedSimulation.clock.getMonotonicTimeMs() >= endTimeMs,
 		leakedConnectionCount: silentConnections.length + connectionsAfterStop.length,
 	};
+}
+
+/** Asserts what every scenario must end with, and returns the scenario's own metrics. */
+export async function expectCorrectTally(name: keyof typeof SCENARIOS, deviceCount: number) {
+	const report = await runScenario(name, deviceCount);
+	expect(report).toMatchObject({
+		isComplete: true,
+		optionCounts: report.expectedOptionCounts,
+		leakedConnectionCount: 0,
+	});
+	expect(report.tallyVoteCount).toBeGreaterThan(0);
+	// The mesh logs a rejection that nothing else handles.
+	expect(RADIO_FAULT_WARNINGS).toEqual(expect.arrayContaining(report.warnings));
+	return report.scenarioMetrics;
 }

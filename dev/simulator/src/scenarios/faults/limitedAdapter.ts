@@ -32,6 +32,7 @@ function createLatePowerOnScenario(faults: AdapterFaults): Scenario {
 			return {
 				isolatedPhoneCount,
 				recoverySeconds,
+				advertisingPhoneCount: phones.filter(({ adapter }) => adapter.isAdvertising).length,
 				outboundLinkCount: peers.filter((peer) => peer.isOutbound).length,
 				inboundLinkCount: peers.filter((peer) => !peer.isOutbound).length,
 			};
