@@ -33,6 +33,7 @@ export const WriteInRow = memo(function WriteInRow({ text, count }: WriteInCount
 
 const styles = StyleSheet.create({
 	row: {
+		alignItems: 'flex-start',
 		marginHorizontal: spacing.large,
 		paddingVertical: 2,
 		paddingLeft: spacing.medium,

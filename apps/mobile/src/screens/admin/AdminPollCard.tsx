@@ -5,25 +5,26 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useAppSelector } from '../../store/hooks';
 import { selectVoterCount } from '../../store/selectors';
-import type { ExportScope } from '../export/ExportSheet';
+import { ExportButton } from '../export/ExportButton';
 import { AgendaCard } from './AgendaCard';
 import { useNextPollAction } from './useNextPollAction';
 
-interface AdminPollCardProps {
-	poll: PollView;
-	onExport(scope: ExportScope): void;
-}
-
 export const AdminPollCard = memo(function AdminPollCard({
 	poll,
-	onExport,
-}: AdminPollCardProps): ReactElement {
+}: {
+	poll: PollView;
+}): ReactElement {
 	const { groupId, id: pollId, title, status } = poll;
 	const { t } = useTranslation(['admin', 'results']);
 	const navigation = useNavigation();
 	const voterCount = useAppSelector((state) => selectVoterCount(state, pollId));
 	const nextAction = useNextPollAction(poll);
 	const label = nextAction?.shortLabel ?? t('tools.Export');
+	const buttonProps = {
+		isCompact: true,
+		label,
+		'aria-label': t('actionOnPoll', { action: label, title }),
+	};
 
 	return (
 		<AgendaCard
@@ -34,14 +35,16 @@ export const AdminPollCard = memo(function AdminPollCard({
 			pressLabel={t('actionOnPoll', { action: t('showTally'), title })}
 			onPress={() => navigation.navigate('Tally', { groupId, pollId })}
 			action={
-				<Button
-					isCompact
-					variant={status === 'closed' && !poll.result ? 'primary' : 'outlined'}
-					icon={nextAction?.icon ?? 'tray-arrow-up'}
-					label={label}
-					aria-label={t('actionOnPoll', { action: label, title })}
-					onPress={nextAction?.confirmAndRun ?? (() => onExport({ groupId, pollId }))}
-				/>
+				nextAction ? (
+					<Button
+						{...buttonProps}
+						variant={status === 'open' ? 'outlined' : 'primary'}
+						icon={nextAction.icon}
+						onPress={nextAction.confirmAndRun}
+					/>
+				) : (
+					<ExportButton {...buttonProps} variant="outlined" poll={poll} />
+				)
 			}
 		/>
 	);

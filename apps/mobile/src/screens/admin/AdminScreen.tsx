@@ -1,5 +1,5 @@
 import type { DraftView, PollView } from '@hallvote/engine';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -11,7 +11,6 @@ import type { HubTabScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectDrafts, selectPolls } from '../../store/selectors';
 import { spacing } from '../../theme/theme';
-import { type ExportScope, ExportSheet } from '../export/ExportSheet';
 import { AdminPollCard } from './AdminPollCard';
 import { AdminTools } from './AdminTools';
 import { DraftCard } from './DraftCard';
@@ -32,12 +31,11 @@ export function AdminScreen({ navigation, route }: HubTabScreenProps<'Admin'>): 
 	const polls = useAppSelector((state) => selectPolls(state, groupId));
 	const drafts = useAppSelector((state) => selectDrafts(state, groupId));
 	const agenda = useMemo(() => sortAgenda(polls, drafts), [polls, drafts]);
-	const [exportScope, setExportScope] = useState<ExportScope | null>(null);
 
 	const renderItem = useCallback(
 		({ item }: ListRenderItemInfo<PollView | DraftView>) =>
 			'status' in item ? (
-				<AdminPollCard poll={item} onExport={setExportScope} />
+				<AdminPollCard poll={item} />
 			) : (
 				<DraftCard groupId={groupId} draft={item} />
 			),
@@ -45,38 +43,35 @@ export function AdminScreen({ navigation, route }: HubTabScreenProps<'Admin'>): 
 	);
 
 	return (
-		<>
-			<FlatList
-				data={agenda}
-				renderItem={renderItem}
-				contentContainerStyle={layoutStyles.tabContent}
-				ListHeaderComponent={
-					<>
-						<AdminTools groupId={groupId} onExport={() => setExportScope({ groupId })} />
-						<View style={[layoutStyles.wrappingRow, styles.listHeading]}>
-							<Text role="heading" variant="titleMedium">
-								{t('polls')}
-							</Text>
-							<Button
-								variant="text"
-								isCompact
-								icon="plus"
-								label={t('newPoll')}
-								onPress={() => navigation.navigate('PollEditor', { groupId })}
-							/>
-						</View>
-					</>
-				}
-				ListEmptyComponent={
-					<EmptyState
-						illustration={<EmptyPollsIllustration />}
-						title={t('empty.title')}
-						message={t('empty.message')}
-					/>
-				}
-			/>
-			{exportScope && <ExportSheet scope={exportScope} onDismiss={() => setExportScope(null)} />}
-		</>
+		<FlatList
+			data={agenda}
+			renderItem={renderItem}
+			contentContainerStyle={layoutStyles.tabContent}
+			ListHeaderComponent={
+				<>
+					<AdminTools groupId={groupId} />
+					<View style={[layoutStyles.wrappingRow, styles.listHeading]}>
+						<Text role="heading" variant="titleMedium">
+							{t('polls')}
+						</Text>
+						<Button
+							variant="text"
+							isCompact
+							icon="plus"
+							label={t('newPoll')}
+							onPress={() => navigation.navigate('PollEditor', { groupId })}
+						/>
+					</View>
+				</>
+			}
+			ListEmptyComponent={
+				<EmptyState
+					illustration={<EmptyPollsIllustration />}
+					title={t('empty.title')}
+					message={t('empty.message')}
+				/>
+			}
+		/>
 	);
 }
 

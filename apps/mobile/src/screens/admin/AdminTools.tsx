@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { borderRadius, spacing, useAppTheme } from '../../theme/theme';
+import { ExportSheet } from '../export/ExportSheet';
 
 const TOOLS = [
 	{ name: 'Import', icon: 'tray-arrow-down' },
@@ -17,17 +18,13 @@ const TOOLS = [
 	{ name: 'Invite', icon: 'qrcode' },
 ] as const;
 
-interface AdminToolsProps {
-	groupId: string;
-	/** Export is a sheet over the current screen. Every other tool is a route. */
-	onExport(): void;
-}
-
-export function AdminTools({ groupId, onExport }: AdminToolsProps): ReactElement {
+/** Export is a sheet over the current screen. Every other tool is a route. */
+export function AdminTools({ groupId }: { groupId: string }): ReactElement {
 	const { t } = useTranslation('admin');
 	const { colors } = useAppTheme();
 	const navigation = useNavigation();
 	const isLargeText = useIsLargeText();
+	const [isExportVisible, setIsExportVisible] = useState(false);
 	const colorStyle = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
 
 	return (
@@ -35,7 +32,9 @@ export function AdminTools({ groupId, onExport }: AdminToolsProps): ReactElement
 			{TOOLS.map(({ name, icon }) => (
 				<Touchable
 					key={name}
-					onPress={name === 'Export' ? onExport : () => navigation.navigate(name, { groupId })}
+					onPress={() =>
+						name === 'Export' ? setIsExportVisible(true) : navigation.navigate(name, { groupId })
+					}
 					style={[styles.tile, isLargeText && styles.fullWidthTile, colorStyle]}
 				>
 					<Icon name={icon} color="primary" />
@@ -44,6 +43,9 @@ export function AdminTools({ groupId, onExport }: AdminToolsProps): ReactElement
 					</Text>
 				</Touchable>
 			))}
+			{isExportVisible && (
+				<ExportSheet groupId={groupId} onDismiss={() => setIsExportVisible(false)} />
+			)}
 		</View>
 	);
 }

@@ -60,7 +60,7 @@ export function AgendaCard({
 }
 
 const styles = StyleSheet.create({
-	card: { gap: spacing.small, paddingBottom: spacing.small },
+	card: { gap: spacing.small, paddingBottom: 9 },
 	touchable: { borderRadius: borderRadius.large },
 	passive: { pointerEvents: 'none' },
 	heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.medium },

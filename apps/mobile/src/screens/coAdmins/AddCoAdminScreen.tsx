@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { ScannerScreen } from '../../components/scanner/ScannerScreen';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useConfirmation } from '../../providers/ConfirmationProvider';
 import { useEngine } from '../../providers/EngineProvider';
 import { useSnackbar } from '../../providers/SnackbarProvider';
 
-export function AddCoAdminScreen({
-	navigation,
-	route,
-}: RootScreenProps<'AddCoAdmin'>): ReactElement {
+export function AddCoAdminScreen({ route }: RootScreenProps<'AddCoAdmin'>): ReactElement {
 	const { groupId } = route.params;
 	const { t } = useTranslation('coAdmins');
+	const closeScreen = useCloseScreen();
 	const engine = useEngine();
 	const confirm = useConfirmation();
 	const { showMessage } = useSnackbar();
@@ -35,7 +34,7 @@ export function AddCoAdminScreen({
 		if (!isConfirmed) return;
 		await engine.addAdmin(groupId, memberCode);
 		showMessage(t('confirmation.added'));
-		navigation.goBack();
+		closeScreen();
 	}
 
 	return (

@@ -28,19 +28,14 @@ const FORMAT_ICONS: Record<ExportFormat, IconName> = {
 	txt: 'text-long',
 };
 
-/** One poll or, without `pollId`, every poll of the group. */
-export interface ExportScope {
-	groupId: string;
-	pollId?: string;
-}
-
 interface ExportSheetProps {
-	scope: ExportScope;
+	groupId: string;
+	/** Without it, every poll of the group is exported. */
+	pollId?: string;
 	onDismiss(): void;
 }
 
-export function ExportSheet({ scope, onDismiss }: ExportSheetProps): ReactElement {
-	const { groupId, pollId } = scope;
+export function ExportSheet({ groupId, pollId, onDismiss }: ExportSheetProps): ReactElement {
 	const { t } = useTranslation('exportSheet');
 	const engine = useEngine();
 	const { sharing } = useServices();

@@ -1,12 +1,12 @@
 import type { GroupView } from '@hallvote/engine';
 import { type Coordinate, findGeofenceError, type Geofence } from '@hallvote/protocol';
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { PositionResult } from '../../hooks/useRequestPosition';
 import { useConfirmation } from '../../providers/ConfirmationProvider';
@@ -32,7 +32,7 @@ export function GeofenceEditor({
 	refreshPosition,
 }: GeofenceEditorProps): ReactElement {
 	const { t } = useTranslation('geofence');
-	const navigation = useNavigation();
+	const closeScreen = useCloseScreen();
 	const engine = useEngine();
 	const confirm = useConfirmation();
 	const { showMessage } = useSnackbar();
@@ -67,7 +67,7 @@ export function GeofenceEditor({
 		await engine.setGeofence(group.id, next);
 		showMessage(t(next ? 'saved' : 'clear.cleared'));
 		allowRemoval();
-		navigation.goBack();
+		closeScreen();
 	}
 
 	async function clearGeofence(): Promise<void> {
@@ -84,9 +84,7 @@ export function GeofenceEditor({
 		<Screen
 			title={t('title')}
 			headerAccessory={
-				group.geofence && (
-					<Button variant="text" isCompact label={t('clear.label')} onPress={clearGeofence} />
-				)
+				group.geofence && <Button variant="text" label={t('clear.label')} onPress={clearGeofence} />
 			}
 			footer={
 				<Button

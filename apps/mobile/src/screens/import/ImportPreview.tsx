@@ -2,14 +2,12 @@ import type { ImportRow } from '@hallvote/formats';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Footnote } from '../../components/Footnote';
 import { layoutStyles } from '../../components/layoutStyles';
-import { ListRow } from '../../components/ListRow';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme/theme';
+import { FileCard } from './FileCard';
 import { PreviewHeader } from './PreviewHeader';
 import { PreviewRow } from './PreviewRow';
 
@@ -29,7 +27,7 @@ export function ImportPreview({
 	validRowCount,
 	onChangeFile,
 }: ImportPreviewProps): ReactElement {
-	const { t } = useTranslation(['importPolls', 'common']);
+	const { t } = useTranslation('importPolls');
 	const { width } = useWindowDimensions();
 	const hasAllColumns = !useIsLargeText() && width >= MIN_WIDTH_FOR_ALL_COLUMNS;
 	const skippedRowCount = rows.length - validRowCount;
@@ -45,21 +43,7 @@ export function ImportPreview({
 			ListHeaderComponentStyle={styles.header}
 			ListHeaderComponent={
 				<>
-					<Card style={styles.fileCard}>
-						<ListRow
-							icon="file-delimited-outline"
-							label={fileName}
-							description={t('rowCount', { count: rows.length })}
-							trailing={
-								<Button
-									variant="text"
-									isCompact
-									label={t('common:change')}
-									onPress={onChangeFile}
-								/>
-							}
-						/>
-					</Card>
+					<FileCard fileName={fileName} rowCount={rows.length} onChangeFile={onChangeFile} />
 					<View style={styles.chips}>
 						{validRowCount > 0 && (
 							<Chip tone="success" icon="check" label={t('ready', { count: validRowCount })} />
@@ -84,7 +68,6 @@ export function ImportPreview({
 const styles = StyleSheet.create({
 	content: { gap: 0 },
 	header: { gap: spacing.medium },
-	fileCard: { paddingVertical: spacing.extraSmall },
 	chips: {
 		flexDirection: 'row',
 		flexWrap: 'wrap',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ProgressIndicator } from '../../components/ProgressIndicator';
 import { Screen } from '../../components/Screen';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useProgressTask } from '../../hooks/useProgressTask';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useEngine } from '../../providers/EngineProvider';
@@ -18,8 +19,9 @@ interface ImportedFile extends ImportResult {
 	fileName: string;
 }
 
-export function ImportScreen({ navigation, route }: RootScreenProps<'Import'>): ReactElement {
+export function ImportScreen({ route }: RootScreenProps<'Import'>): ReactElement {
 	const { t } = useTranslation('importPolls');
+	const closeScreen = useCloseScreen();
 	const engine = useEngine();
 	const { files } = useServices();
 	const { showMessage } = useSnackbar();
@@ -44,7 +46,7 @@ export function ImportScreen({ navigation, route }: RootScreenProps<'Import'>): 
 		const contents = validRows.map(({ content }) => ({ ...DEFAULT_DRAFT, ...content }));
 		await engine.createDrafts(route.params.groupId, contents);
 		showMessage(t('created', { count: contents.length }));
-		navigation.goBack();
+		closeScreen();
 	}
 
 	return (

@@ -11,7 +11,7 @@ import { CONTENT_LIMITS } from '../pollEditor/contentLimits';
 import { tableStyles } from './tableStyles';
 
 /** A rejected cell can be as long as the file. */
-const MAX_TEXT_LINE_COUNT = 6;
+const MAX_REJECTED_LINE_COUNT = 8;
 
 interface PreviewRowProps {
 	row: ImportRow;
@@ -78,7 +78,11 @@ export const PreviewRow = memo(function PreviewRow({
 					{rowNumber}
 				</Text>
 				<View style={layoutStyles.fill}>
-					<Text color={color} numberOfLines={MAX_TEXT_LINE_COUNT} style={styles.mediumWeight}>
+					<Text
+						color={color}
+						numberOfLines={isValid ? undefined : MAX_REJECTED_LINE_COUNT}
+						style={styles.mediumWeight}
+					>
 						{title}
 					</Text>
 					{details !== '' && (
@@ -104,7 +108,12 @@ export const PreviewRow = memo(function PreviewRow({
 					<View style={tableStyles.numberColumn}>
 						<Icon name="alert-circle" size={18} color="error" />
 					</View>
-					<Text variant="titleSmall" color="error" style={layoutStyles.fill}>
+					<Text
+						variant="titleSmall"
+						color="error"
+						numberOfLines={MAX_REJECTED_LINE_COUNT}
+						style={layoutStyles.fill}
+					>
 						{message}
 					</Text>
 				</View>

@@ -8,6 +8,7 @@ import { PollStatusChip } from '../../components/PollStatusChip';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useConfirmation } from '../../providers/ConfirmationProvider';
@@ -19,12 +20,10 @@ import { QuorumField } from './QuorumField';
 import { useInitialDraft } from './useInitialDraft';
 import { usePollForm } from './usePollForm';
 
-export function PollEditorScreen({
-	navigation,
-	route,
-}: RootScreenProps<'PollEditor'>): ReactElement {
+export function PollEditorScreen({ route }: RootScreenProps<'PollEditor'>): ReactElement {
 	const { groupId, draftId, runoffOfPollId } = route.params;
 	const { t } = useTranslation(['pollEditor', 'results']);
+	const closeScreen = useCloseScreen();
 	const engine = useEngine();
 	const confirm = useConfirmation();
 	const { showMessage } = useSnackbar();
@@ -33,7 +32,7 @@ export function PollEditorScreen({
 
 	function closeEditor(): void {
 		allowRemoval();
-		navigation.goBack();
+		closeScreen();
 	}
 
 	async function saveDraft(): Promise<void> {
@@ -87,7 +86,7 @@ export function PollEditorScreen({
 			<Footnote>{t('abstentionRule')}</Footnote>
 			{draftId && (
 				<Button
-					variant="destructive"
+					variant="outlined"
 					icon="trash-can-outline"
 					label={t('delete.label')}
 					onPress={() => deleteDraft(draftId)}

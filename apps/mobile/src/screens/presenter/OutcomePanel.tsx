@@ -24,9 +24,10 @@ export function OutcomePanel({ poll, tally }: OutcomePanelProps): ReactElement {
 	if (quorum !== null) {
 		turnoutFacts.push(t(isQuorumMet(quorum, tally) ? 'quorum.met' : 'quorum.notMet', { quorum }));
 	}
+	const turnoutLines = [turnoutFacts.join(' · ')];
 	if (credentialCount !== null) {
 		const percent = computeTurnoutPercent(tally.voterCount, credentialCount);
-		turnoutFacts.push(t('turnout.share', { percent, count: credentialCount }));
+		turnoutLines.push(t('turnout.share', { percent, count: credentialCount }));
 	}
 
 	return (
@@ -38,13 +39,13 @@ export function OutcomePanel({ poll, tally }: OutcomePanelProps): ReactElement {
 				{headline}
 			</PresenterText>
 			<View style={styles.verdict}>
-				<PresenterBadge label={verdict} accentIcon={hasWinner ? 'check-bold' : undefined} />
+				<PresenterBadge label={verdict} marker={hasWinner ? 'check' : undefined} />
 				<PresenterText size={14} weight="400">
 					{explanation}
 				</PresenterText>
 			</View>
 			<PresenterText size={14} weight="400" color="onBackgroundVariant">
-				{turnoutFacts.join(' · ')}
+				{turnoutLines.join('\n')}
 			</PresenterText>
 		</View>
 	);

@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '../../components/Icon';
+import { Dot } from '../../components/Dot';
+import { Icon } from '../../components/Icon';
 import { borderRadius, presenterColors } from '../../theme/theme';
 import { PresenterText } from './PresenterText';
 
 interface PresenterBadgeProps {
 	label: string;
-	/** A badge with an icon has the accent colour. */
-	accentIcon?: IconName;
+	/** A badge with a marker has the accent colour. */
+	marker?: 'dot' | 'check';
 }
 
-export function PresenterBadge({ label, accentIcon }: PresenterBadgeProps): ReactElement {
+export function PresenterBadge({ label, marker }: PresenterBadgeProps): ReactElement {
 	return (
-		<View style={[styles.badge, accentIcon && styles.accented]}>
-			{accentIcon && <Icon name={accentIcon} size={18} color="onAccent" />}
-			<PresenterText size={16} weight="600" color={accentIcon ? 'onAccent' : 'onBackground'}>
+		<View style={[styles.badge, marker && styles.accented]}>
+			{marker === 'dot' && <Dot color="onAccent" />}
+			{marker === 'check' && <Icon name="check-bold" size={18} color="onAccent" />}
+			<PresenterText size={16} weight="600" color={marker ? 'onAccent' : 'onBackground'}>
 				{label}
 			</PresenterText>
 		</View>
@@ -25,11 +27,11 @@ const styles = StyleSheet.create({
 	badge: {
 		flexDirection: 'row',
 		alignItems: 'center',
-		gap: 4,
+		gap: 7,
 		height: 32,
 		paddingHorizontal: 14,
 		borderRadius: borderRadius.full,
 		backgroundColor: presenterColors.track,
 	},
-	accented: { paddingLeft: 10, backgroundColor: presenterColors.accent },
+	accented: { backgroundColor: presenterColors.accent },
 });

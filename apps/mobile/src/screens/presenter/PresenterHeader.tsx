@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
 import { LogoMark } from '../../components/illustrations/LogoMark';
 import { MeshMotif } from '../../components/illustrations/MeshMotif';
 import { layoutStyles } from '../../components/layoutStyles';
@@ -12,6 +11,7 @@ import { selectGroup } from '../../store/selectors';
 import { spacing } from '../../theme/theme';
 import { useNextPollAction } from '../admin/useNextPollAction';
 import { PresenterBadge } from './PresenterBadge';
+import { PresenterButton } from './PresenterButton';
 import { PresenterText } from './PresenterText';
 
 interface PresenterHeaderProps {
@@ -40,20 +40,20 @@ export function PresenterHeader({ poll, hasMotif }: PresenterHeaderProps): React
 			</PresenterText>
 			<PresenterBadge
 				label={t(`common:pollStatus.${poll.status}`)}
-				accentIcon={poll.status === 'open' ? 'circle-medium' : undefined}
+				marker={poll.status === 'open' ? 'dot' : undefined}
 			/>
 			<View style={styles.actions}>
 				{nextAction && (
-					<IconButton
+					<PresenterButton
 						icon={nextAction.icon}
-						color="onHeaderVariant"
+
 						label={nextAction.label}
 						onPress={nextAction.confirmAndRun}
 					/>
 				)}
-				<IconButton
+				<PresenterButton
 					icon="fullscreen-exit"
-					color="onHeaderVariant"
+
 					label={t('exit')}
 					onPress={() => navigation.goBack()}
 				/>
@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
 		gap: spacing.small,
 		paddingTop: spacing.large,
 	},
-	actions: { flexDirection: 'row', marginRight: -spacing.medium },
+	actions: { flexDirection: 'row', marginRight: -spacing.extraSmall },
 });

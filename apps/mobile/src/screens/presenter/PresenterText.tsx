@@ -24,7 +24,7 @@ export function PresenterText({
 		fontSize: size,
 		fontWeight: weight,
 		lineHeight: Math.round(size * LINE_HEIGHT_RATIO),
-		letterSpacing: weight === '700' ? -0.5 : 0,
+		letterSpacing: size >= 24 ? -0.5 : 0,
 	};
 	return <Text {...textProps} allowFontScaling={false} style={[fontStyle, style]} />;
 }

@@ -3,16 +3,13 @@ import { isQuorumMet } from '@hallvote/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import { Icon } from '../../components/Icon';
 import { computeTurnoutPercent } from '../../components/results/turnout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { presenterColors, spacing } from '../../theme/theme';
 import { PresenterText } from './PresenterText';
-import { CHART_RADIUS, computeVotersPerSeat, SEAT_RADIUS, SEATS } from './seatLayout';
-
-const CHART_WIDTH = 2 * CHART_RADIUS;
-const CHART_HEIGHT = CHART_RADIUS + SEAT_RADIUS;
+import { SEAT_CHART_ASPECT_RATIO, SeatChart } from './SeatChart';
+import { computeVotersPerSeat } from './seatLayout';
 
 interface TurnoutPanelProps {
 	poll: PollView;
@@ -33,21 +30,7 @@ export function TurnoutPanel({ poll, voterCount }: TurnoutPanelProps): ReactElem
 	return (
 		<View style={styles.panel}>
 			<View accessible style={styles.chart}>
-				<Svg
-					viewBox={`${-CHART_RADIUS} ${-CHART_RADIUS} ${CHART_WIDTH} ${CHART_HEIGHT}`}
-					style={StyleSheet.absoluteFill}
-				>
-					{SEATS.map(({ x, y }, index) => (
-						<Circle
-							key={index}
-							cx={x}
-							cy={y}
-							r={SEAT_RADIUS - 0.5}
-							fill={index < filledSeatCount ? presenterColors.accent : presenterColors.track}
-							stroke={index < filledSeatCount ? presenterColors.accent : presenterColors.bar}
-						/>
-					))}
-				</Svg>
+				<SeatChart filledSeatCount={filledSeatCount} isElectorateKnown={credentialCount !== null} />
 				<PresenterText size={voterCount < 1_000 ? 68 : 44} weight="700">
 					{formatNumber(voterCount)}
 				</PresenterText>
@@ -84,7 +67,7 @@ const styles = StyleSheet.create({
 	panel: { alignItems: 'center', gap: 6 },
 	chart: {
 		width: '100%',
-		aspectRatio: CHART_WIDTH / CHART_HEIGHT,
+		aspectRatio: SEAT_CHART_ASPECT_RATIO,
 		alignItems: 'center',
 		justifyContent: 'flex-end',
 		marginBottom: spacing.large,

@@ -1,19 +1,18 @@
 import type { PollView } from '@hallvote/engine';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { spacing } from '../../theme/theme';
 import { useNextPollAction } from '../admin/useNextPollAction';
-import { ExportSheet } from '../export/ExportSheet';
+import { ExportButton } from '../export/ExportButton';
 
 export function TallyActions({ poll }: { poll: PollView }): ReactElement {
 	const { groupId, id: pollId } = poll;
 	const { t } = useTranslation(['tally', 'admin']);
 	const navigation = useNavigation();
 	const nextAction = useNextPollAction(poll);
-	const [isExportVisible, setIsExportVisible] = useState(false);
 
 	return (
 		<View style={styles.row}>
@@ -24,14 +23,10 @@ export function TallyActions({ poll }: { poll: PollView }): ReactElement {
 				onPress={() => navigation.navigate('Presenter', { groupId, pollId })}
 				style={styles.button}
 			/>
-			<Button
-				icon={nextAction ? undefined : 'tray-arrow-up'}
-				label={nextAction?.label ?? t('admin:tools.Export')}
-				onPress={nextAction?.confirmAndRun ?? (() => setIsExportVisible(true))}
-				style={styles.button}
-			/>
-			{isExportVisible && (
-				<ExportSheet scope={{ groupId, pollId }} onDismiss={() => setIsExportVisible(false)} />
+			{nextAction ? (
+				<Button label={nextAction.label} onPress={nextAction.confirmAndRun} style={styles.button} />
+			) : (
+				<ExportButton poll={poll} label={t('admin:tools.Export')} style={styles.button} />
 			)}
 		</View>
 	);

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { StatisticsCard } from '../../components/results/StatisticsCard';
 import { TallyFootnote } from '../../components/results/TallyFootnote';
 import { useFormatters } from '../../hooks/useFormatters';
+import { ExportButton } from '../export/ExportButton';
 import { OutcomeSection } from './OutcomeSection';
 
 interface TallyDetailsProps {
@@ -19,6 +20,7 @@ export function TallyDetails({ poll, tallyView }: TallyDetailsProps): ReactEleme
 	const { t } = useTranslation(['tally', 'results']);
 	const { formatNumber } = useFormatters();
 	const navigation = useNavigation();
+	const isProvisional = poll.status === 'closed' && !poll.result;
 
 	return (
 		<>
@@ -32,8 +34,11 @@ export function TallyDetails({ poll, tallyView }: TallyDetailsProps): ReactEleme
 					},
 				]}
 			/>
-			{poll.status === 'closed' && !poll.result && <OutcomeSection poll={poll} tally={tally} />}
+			{isProvisional && <OutcomeSection poll={poll} tally={tally} />}
 			<TallyFootnote tally={tally} publishedAt={poll.result?.publishedAt} />
+			{isProvisional && (
+				<ExportButton variant="outlined" poll={poll} label={t('exportProvisional')} />
+			)}
 			{poll.status === 'open' && (
 				<Button
 					variant="outlined"

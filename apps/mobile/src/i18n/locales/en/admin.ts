@@ -11,7 +11,7 @@ export const admin = {
 	newPoll: 'New poll',
 	empty: {
 		title: 'Write your first poll',
-		message: 'Or import your agenda from a file. Drafts stay on this phone until you open them.',
+		message: 'Or import your agenda. Nobody sees a poll until you open it.',
 	},
 	optionCount_one: '{{count, number}} option',
 	optionCount_other: '{{count, number}} options',

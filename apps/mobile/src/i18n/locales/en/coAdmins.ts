@@ -20,7 +20,7 @@ export const coAdmins = {
 	confirmation: {
 		question: 'Add this co-admin?',
 		message: 'They can do everything you can, and can’t be removed.',
-		compareFingerprint: 'Check that their screen shows this fingerprint.',
+		compareFingerprint: 'Check that their screen shows this key.',
 		confirm: 'Add co-admin',
 		added: 'Co-admin added',
 	},

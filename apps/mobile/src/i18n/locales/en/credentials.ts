@@ -3,7 +3,7 @@ export const credentials = {
 	empty: {
 		title: 'One pass, one vote',
 		message:
-			'Without passes, anyone with the invite can vote. With them, guests can only follow and chat.',
+			'Without passes, anyone with the invite can vote. With them, guests only follow along.',
 	},
 	validCount_one: '{{count, number}} valid pass',
 	validCount_other: '{{count, number}} valid passes',
@@ -17,7 +17,7 @@ export const credentials = {
 	creating: 'Creating the passes',
 	steps: {
 		heading: 'How passes work',
-		print: 'Print the PDF once, then cut, fold and shuffle the slips.',
+		print: 'Print the PDF once, single-sided. Cut, fold and shuffle the slips.',
 		distribute: 'Each voter draws one at the door.',
 		scan: 'Scanning it joins the group and lets that phone vote.',
 		void: 'Void the leftovers before the first poll.',
@@ -25,7 +25,7 @@ export const credentials = {
 	unshared: {
 		title_one: '{{count, number}} pass is ready to print',
 		title_other: '{{count, number}} passes are ready to print',
-		message: 'Sharing the PDF adds its passes to the group.',
+		message: 'Passes count once you share the PDF.',
 		share: 'Share PDF',
 		exit: {
 			title: 'Discard these passes?',
@@ -69,6 +69,6 @@ export const credentials = {
 		instructions: 'Open Hallvote and tap “Scan to join”.',
 		notice: 'Keep this slip private. Whoever scans it can vote in your place.',
 		sheetInstructions:
-			'Cut along the solid lines. Fold along the dashed line with the code inside, then shuffle the slips.',
+			'Print on one side only. Cut along the solid lines. Fold along the dashed line with the code inside, then shuffle the slips.',
 	},
 } as const;

@@ -4,7 +4,7 @@ export const exportSheet = {
 	subtitle: 'Counts and a list of votes, with no names.',
 	format: 'File format',
 	formats: {
-		xlsx: { label: 'Excel', description: 'Counts and votes on their own sheets' },
+		xlsx: { label: 'Excel', description: 'Counts and votes in a workbook' },
 		csv: { label: 'CSV', description: 'For any spreadsheet' },
 		json: { label: 'JSON', description: 'For other software' },
 		txt: { label: 'Plain text', description: 'To paste into the minutes' },
@@ -22,7 +22,7 @@ export const exportSheet = {
 	minutes: {
 		title: 'Voting results',
 		exportedAt: 'Exported',
-		creatorFingerprint: 'Creator’s fingerprint',
+		creatorFingerprint: 'Creator’s key',
 		openedAt: 'Opened',
 		closedAt: 'Closed',
 		publishedAt: 'Result published',

@@ -21,6 +21,7 @@ export const tally = {
 		disconnected: 'This phone is out of reach, so votes may be missing.',
 	},
 	present: 'Present',
+	exportProvisional: 'Export provisional tally',
 	draftRunoff: 'Draft a runoff',
 	castOwnVote: 'Cast your own vote',
 	showOwnVote: 'See or change your vote',

@@ -14,8 +14,7 @@ export const admin: Translation<typeof english> = {
 	newPoll: 'Nueva votación',
 	empty: {
 		title: 'Crea tu primera votación',
-		message:
-			'O importa el orden del día. Los borradores se quedan en este teléfono hasta que los abras.',
+		message: 'O importa el orden del día. Nadie ve una votación hasta que la abres.',
 	},
 	optionCount_one: '{{count, number}} opción',
 	optionCount_other: '{{count, number}} opciones',

@@ -22,7 +22,7 @@ export const credentials: Translation<typeof english> = {
 	creating: 'Creando los pases',
 	steps: {
 		heading: 'Cómo funcionan',
-		print: 'Imprime el PDF una vez. Recorta, dobla y mezcla los pases.',
+		print: 'Imprime el PDF una vez, a una cara. Recorta, dobla y mezcla los pases.',
 		distribute: 'Cada votante saca uno en la entrada.',
 		scan: 'Al escanearlo, su teléfono se une al grupo y puede votar.',
 		void: 'Anula los sobrantes antes de la primera votación.',
@@ -71,9 +71,9 @@ export const credentials: Translation<typeof english> = {
 	},
 	slip: {
 		title: 'Pase de votante',
-		instructions: 'Abre Hallvote y toca «Escanear para unirse».',
+		instructions: 'Abre Hallvote y toca «Escanear y unirse».',
 		notice: 'No enseñes este pase. Quien lo escanee podrá votar en tu lugar.',
 		sheetInstructions:
-			'Corta por las líneas continuas. Dobla por la discontinua con el código hacia dentro y mezcla los pases.',
+			'Imprime a una sola cara. Corta por las líneas continuas. Dobla por la discontinua con el código hacia dentro y mezcla los pases.',
 	},
 };

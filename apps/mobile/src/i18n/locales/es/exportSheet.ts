@@ -28,7 +28,7 @@ export const exportSheet: Translation<typeof english> = {
 	minutes: {
 		title: 'Resultados de las votaciones',
 		exportedAt: 'Exportado',
-		creatorFingerprint: 'Huella de quien creó el grupo',
+		creatorFingerprint: 'Clave del creador',
 		openedAt: 'Apertura',
 		closedAt: 'Cierre',
 		publishedAt: 'Resultado publicado',

@@ -24,6 +24,7 @@ export const tally: Translation<typeof english> = {
 		disconnected: 'Este teléfono no tiene conexión, así que pueden faltar votos.',
 	},
 	present: 'Proyectar',
+	exportProvisional: 'Exportar recuento provisional',
 	draftRunoff: 'Preparar segunda vuelta',
 	castOwnVote: 'Emitir tu voto',
 	showOwnVote: 'Ver o cambiar tu voto',
