@@ -2,13 +2,16 @@ const preset = require('@react-native/jest-preset');
 
 /** Prefixes of the packages that are published as ES modules or JSX, which Jest must transform. */
 const UNTRANSPILED_PACKAGE_PREFIXES = [
+	'@dr.pogodin',
 	'@exodus',
 	'@noble',
 	'@react-native',
 	'@react-navigation',
 	'@reduxjs',
+	'@sayem314',
 	'gifted-charts-core',
 	'immer',
+	'nanoevents',
 	'react-native',
 	'react-redux',
 	'robust-predicates',
@@ -21,7 +24,8 @@ module.exports = {
 	preset: '@react-native/jest-preset',
 	testMatch: ['<rootDir>/**/__tests__/**/*.test.{ts,tsx}'],
 	setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-	fakeTimers: { enableGlobally: true },
+	// VirtualClock waits for promises with the real setImmediate.
+	fakeTimers: { enableGlobally: true, doNotFake: ['setImmediate'] },
 	transform: {
 		...preset.transform,
 		'^.+\\.(js|ts|tsx)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],

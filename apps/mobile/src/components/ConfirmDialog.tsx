@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { borderRadius, spacing, useAppTheme } from '../theme/theme';
 import { Button } from './Button';
+import { layoutStyles } from './layoutStyles';
 import { Text } from './Text';
-
-const MAX_DIALOG_WIDTH = 360;
 
 export interface Confirmation {
 	title: string;
@@ -27,6 +26,9 @@ export function ConfirmDialog({ confirmation, onClose }: ConfirmDialogProps): Re
 	const { t } = useTranslation();
 	const { colors } = useAppTheme();
 	const { title, message, confirmLabel, cancelLabel, isDestructive, content } = confirmation;
+	const { width, height } = useWindowDimensions();
+	const isLandscape = width > height;
+	const buttonStyle = isLandscape && layoutStyles.fill;
 
 	return (
 		<Modal
@@ -34,7 +36,11 @@ export function ConfirmDialog({ confirmation, onClose }: ConfirmDialogProps): Re
 			onDismiss={() => onClose(false)}
 			overlayAccessibilityLabel={t('dismiss')}
 			style={styles.overlay}
-			contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+			contentContainerStyle={[
+				styles.dialog,
+				isLandscape && styles.wideDialog,
+				{ backgroundColor: colors.surface },
+			]}
 		>
 			<ScrollView
 				role="alertdialog"
@@ -49,16 +55,18 @@ export function ConfirmDialog({ confirmation, onClose }: ConfirmDialogProps): Re
 					{message}
 				</Text>
 				{content}
-				<View style={styles.actions}>
+				<View style={[styles.actions, isLandscape && styles.actionRow]}>
 					<Button
 						label={confirmLabel}
 						variant={isDestructive ? 'destructive' : 'primary'}
 						onPress={() => onClose(true)}
+						style={buttonStyle}
 					/>
 					<Button
 						label={cancelLabel ?? t('cancel')}
 						variant="tonal"
 						onPress={() => onClose(false)}
+						style={buttonStyle}
 					/>
 				</View>
 			</ScrollView>
@@ -70,10 +78,12 @@ const styles = StyleSheet.create({
 	overlay: { alignItems: 'center', padding: spacing.large },
 	dialog: {
 		width: '100%',
-		maxWidth: MAX_DIALOG_WIDTH,
+		maxWidth: 360,
 		maxHeight: '100%',
 		borderRadius: borderRadius.extraLarge,
 	},
+	wideDialog: { maxWidth: 560 },
+	actionRow: { flexDirection: 'row-reverse' },
 	content: { gap: spacing.medium, padding: 20 },
 	actions: { gap: spacing.small, marginTop: spacing.small },
 });

@@ -1,37 +1,21 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../providers/ConfirmationProvider';
+import type { Confirmation } from '../components/ConfirmDialog';
+import { useRemovalConfirmation } from './useRemovalConfirmation';
 
-/** Returns a function that asks whether unsaved input may be discarded. */
-export function useConfirmDiscard(): () => Promise<boolean> {
+/** The dialog that asks whether unsaved input may be discarded. */
+export function useDiscardDialog(): Confirmation {
 	const { t } = useTranslation();
-	const confirm = useConfirmation();
 
-	return () =>
-		confirm({
-			title: t('discard.title'),
-			message: t('discard.message'),
-			confirmLabel: t('discard.confirm'),
-			cancelLabel: t('discard.cancel'),
-			isDestructive: true,
-		});
+	return {
+		title: t('discard.title'),
+		message: t('discard.message'),
+		confirmLabel: t('discard.confirm'),
+		cancelLabel: t('discard.cancel'),
+		isDestructive: true,
+	};
 }
 
-/**
- * Asks before the screen is removed with unsaved changes. Call the returned function just before
- * navigating away after a save.
- */
+/** `useRemovalConfirmation` for a form. */
 export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
-	const navigation = useNavigation();
-	const confirmDiscard = useConfirmDiscard();
-	const isRemovalAllowedRef = useRef(false);
-
-	usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-		if (isRemovalAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
-	});
-
-	return useCallback(() => {
-		isRemovalAllowedRef.current = true;
-	}, []);
+	return useRemovalConfirmation(hasUnsavedChanges, useDiscardDialog());
 }

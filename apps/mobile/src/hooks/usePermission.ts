@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import type { PermissionName, PermissionStatus } from '../providers/PlatformServices';
 import { useServices } from '../providers/ServicesProvider';
 import { useSnackbar } from '../providers/SnackbarProvider';
-import { useIsForeground } from './useIsForeground';
+import { useActivationCount } from './useActivationCount';
 
 export interface Permission {
 	/** Undefined until the first check has finished. */
@@ -14,18 +14,17 @@ export interface Permission {
 export function usePermission(name: PermissionName): Permission {
 	const { permissions } = useServices();
 	const { showError } = useSnackbar();
-	const isForeground = useIsForeground();
+	const activationCount = useActivationCount();
 	const [status, setStatus] = useState<PermissionStatus>();
 
 	useEffect(() => {
-		if (!isForeground) return;
 		permissions.checkPermission(name).then((checked) => {
 			// On Android only a request reports `blocked`. A check reports it as `denied`.
 			setStatus((previous) =>
 				previous === 'blocked' && checked === 'denied' ? previous : checked,
 			);
 		}, showError);
-	}, [permissions, name, isForeground, showError]);
+	}, [permissions, name, activationCount, showError]);
 
 	const request = useCallback(async () => {
 		const requested = await permissions.requestPermission(name);

@@ -19,6 +19,6 @@ export function useSharePoster(): (groupName: string, link: string) => Promise<v
 		const poster = await runTask((task) =>
 			createInvitePoster({ groupName, link, fontBytes, labels }, task),
 		);
-		await sharing.shareFile(poster);
+		if (poster) await sharing.shareFile(poster);
 	};
 }

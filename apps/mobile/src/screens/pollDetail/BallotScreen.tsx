@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
-import { useConfirmDiscard, useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useDiscardConfirmation, useDiscardDialog } from '../../hooks/useDiscardConfirmation';
+import { useConfirmation } from '../../providers/ConfirmationProvider';
 import { useEngine } from '../../providers/EngineProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectGroup } from '../../store/selectors';
@@ -29,7 +30,8 @@ export function BallotScreen({ poll, onFinish }: BallotScreenProps): ReactElemen
 	const geofenceCheck = useGeofenceCheck(geofence);
 	const { blocker } = geofenceCheck;
 	const form = useBallotForm(poll);
-	const confirmDiscard = useConfirmDiscard();
+	const confirm = useConfirmation();
+	const discardDialog = useDiscardDialog();
 	useDiscardConfirmation(form.hasUnsentText);
 
 	async function submitVote(): Promise<void> {
@@ -42,7 +44,7 @@ export function BallotScreen({ poll, onFinish }: BallotScreenProps): ReactElemen
 	}
 
 	async function keepVote(): Promise<void> {
-		if (!form.hasUnsentText || (await confirmDiscard())) onFinish();
+		if (!form.hasUnsentText || (await confirm(discardDialog))) onFinish();
 	}
 
 	const submitButton = (

@@ -1,6 +1,6 @@
 import { evaluateGeofence, type Geofence, type Position } from '@hallvote/protocol';
 import { useEffect, useMemo, useState } from 'react';
-import { useIsForeground } from '../../hooks/useIsForeground';
+import { useActivationCount } from '../../hooks/useActivationCount';
 import { usePermission } from '../../hooks/usePermission';
 import type { LocationResult, PermissionStatus } from '../../providers/PlatformServices';
 import { useServices } from '../../providers/ServicesProvider';
@@ -42,7 +42,8 @@ export function useGeofenceCheck(geofence: Geofence | null): GeofenceCheck {
 	const { showError } = useSnackbar();
 	const { status: permissionStatus, request: requestPermission } = usePermission('location');
 	const [fix, setFix] = useState<LocationResult>();
-	const shouldLocate = useIsForeground() && geofence !== null && permissionStatus === 'granted';
+	const activationCount = useActivationCount();
+	const shouldLocate = geofence !== null && permissionStatus === 'granted';
 	const blocker = useMemo(
 		() => findBlocker(geofence, permissionStatus, fix),
 		[geofence, permissionStatus, fix],
@@ -50,7 +51,7 @@ export function useGeofenceCheck(geofence: Geofence | null): GeofenceCheck {
 
 	useEffect(() => {
 		if (shouldLocate) location.getCurrentPosition().then(setFix, showError);
-	}, [location, shouldLocate, showError]);
+	}, [location, shouldLocate, activationCount, showError]);
 
 	async function getPositionInside(): Promise<Position | undefined> {
 		const freshFix = await location.getCurrentPosition();

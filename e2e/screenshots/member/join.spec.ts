@@ -1,0 +1,83 @@
+import { captureScreen } from '../../support/captureScreen';
+import { expect, test } from '../../support/fixtures';
+import {
+	getButton,
+	getCard,
+	getVisibleText,
+	launchGroupHub,
+	tapButton,
+	tapDialogButton,
+} from '../../support/screens';
+import {
+	SAMPLE_POLLS,
+	seedCredentials,
+	seedGroup,
+	seedOpenPoll,
+	waitForPoll,
+} from '../../support/seeding';
+
+test('joining', async ({ addPhone }) => {
+	const admin = await addPhone();
+	const phone = await addPhone();
+	const groupId = await seedGroup(admin);
+	const page = await phone.launchApp();
+
+	await tapButton(page, 'Scan to join');
+	await captureScreen(page, 'scan');
+	await phone.pointCameraAtQrCode('Minutes of the last meeting. '.repeat(5));
+	await expect(getVisibleText(page, 'Not a group invite')).toBeVisible();
+	await captureScreen(page, 'scan-invalid');
+	await phone.updateSettings({ cameraPermission: 'blocked', cameraTarget: null });
+	await tapButton(page, 'Close');
+	await tapButton(page, 'Scan to join');
+	await expect(getButton(page, 'Open settings')).toBeVisible();
+	await captureScreen(page, 'scan-camera-blocked');
+	await tapButton(page, 'Close');
+
+	await phone.openDeepLink(await admin.engine.getInviteLink(groupId));
+	await expect(getButton(page, 'Join group')).toBeVisible();
+	await captureScreen(page, 'join-link');
+	await tapDialogButton(page, 'Join group');
+	await expect(getVisibleText(page, '1 nearby')).toBeVisible();
+	await captureScreen(page, 'polls-empty');
+
+	await tapButton(page, 'Group menu');
+	await captureScreen(page, 'hub-menu');
+	await tapButton(page, 'My member code');
+	await captureScreen(page, 'member-code');
+
+	await tapButton(page, 'Back');
+	await tapButton(page, 'Back');
+	await phone.updateSettings({ cameraPermission: 'granted' });
+	await phone.pointCameraAtQrCode(await admin.engine.getInviteLink(groupId));
+	await tapButton(page, 'Scan to join');
+	await expect(getVisibleText(page, 'You’re already in this group.')).toBeVisible();
+	await captureScreen(page, 'join-already-joined');
+});
+
+test('voter passes', async ({ addPhone }) => {
+	const admin = await addPhone();
+	const guest = await addPhone();
+	const groupId = await seedGroup(admin, [guest]);
+	const [voidedLink, validLink] = await seedCredentials(admin, groupId, 2);
+	await admin.engine.voidCredential(groupId, voidedLink!);
+	await waitForPoll(
+		guest,
+		await seedOpenPoll(admin, groupId, { ...SAMPLE_POLLS.treasurer, requiresCredential: true }),
+	);
+
+	const page = await launchGroupHub(guest);
+	await captureScreen(page, 'polls-guest');
+	await getCard(page, SAMPLE_POLLS.treasurer.title).click();
+	await captureScreen(page, 'poll-credential-missing');
+
+	await guest.pointCameraAtQrCode(voidedLink!);
+	await tapButton(page, 'Scan a voter pass');
+	await expect(getVisibleText(page, 'Your voter pass is void')).toBeVisible();
+	await captureScreen(page, 'poll-credential-voided');
+
+	await guest.pointCameraAtQrCode(validLink!);
+	await tapButton(page, 'Scan a voter pass');
+	await expect(getButton(page, 'Replace pass')).toBeVisible();
+	await captureScreen(page, 'scan-replace-credential');
+});
