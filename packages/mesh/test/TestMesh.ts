@@ -72,8 +72,8 @@ export class TestPhone {
 	listSentMessages<Kind extends MessageKind>(kind: Kind, phone?: TestPhone): MeshMessage<Kind>[] {
 		return this.transport.sentMessages
 			.filter(({ receiver }) => !phone || receiver === phone.transport)
-			.map(({ message }) => decodeMeshMessage(message.payload) as MeshMessage<Kind>)
-			.filter((message) => message?.kind === kind);
+			.map(({ message }) => decodeMeshMessage(message.payload))
+			.filter((message) => message?.kind === kind) as unknown as MeshMessage<Kind>[];
 	}
 }
 

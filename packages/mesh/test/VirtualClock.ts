@@ -2,8 +2,6 @@ import TinyQueue from 'tinyqueue';
 import type { CancelTimer, Clock } from '../src/environment';
 
 interface Timer {
-	dueTimeMs: number;
-	sequenceNumber: number;
 	/** Cleared when the timer is cancelled. */
 	callback?: () => void;
 }
@@ -17,12 +15,10 @@ export async function flushPromises(): Promise<void> {
 
 /** A discrete-event clock for tests and simulations. Time passes only in `advanceTime`. */
 export class VirtualClock implements Clock {
-	private readonly timers = new TinyQueue<Timer>(
-		[],
-		(left, right) => left.dueTimeMs - right.dueTimeMs || left.sequenceNumber - right.sequenceNumber,
-	);
+	/** Thousands of timers share each due time in a large simulation, so only the times are sorted. */
+	private readonly dueTimesMs = new TinyQueue<number>();
+	private readonly timersByDueTimeMs = new Map<number, Timer[]>();
 	private elapsedMs = 0;
-	private nextSequenceNumber = 0;
 
 	constructor(private readonly startUnixTimeMs: number) {}
 
@@ -36,15 +32,21 @@ export class VirtualClock implements Clock {
 
 	setTimer(delayMs: number, callback: () => void): CancelTimer {
 		const dueTimeMs = this.elapsedMs + Math.max(0, delayMs);
-		const timer: Timer = { dueTimeMs, sequenceNumber: this.nextSequenceNumber++, callback };
-		this.timers.push(timer);
+		const timer: Timer = { callback };
+		const timers = this.timersByDueTimeMs.get(dueTimeMs);
+		if (timers) {
+			timers.push(timer);
+		} else {
+			this.timersByDueTimeMs.set(dueTimeMs, [timer]);
+			this.dueTimesMs.push(dueTimeMs);
+		}
 		return () => {
 			timer.callback = undefined;
 		};
 	}
 
 	getActiveTimerCount(): number {
-		return this.timers.data.filter((timer) => timer.callback).length;
+		return [...this.timersByDueTimeMs.values()].flat().filter((timer) => timer.callback).length;
 	}
 
 	/** Runs the timers that fall due, and lets promises settle before each step in time. */
@@ -55,22 +57,15 @@ export class VirtualClock implements Clock {
 		this.elapsedMs = endTimeMs;
 	}
 
-	/** Runs the active timers that share the earliest due time. Returns false if none was due. */
+	/** Runs the timers that share the earliest due time. Returns false if none was due. */
 	private runNextTimers(endTimeMs: number): boolean {
-		let limitMs = endTimeMs;
-		let hasRunTimer = false;
-		for (
-			let timer = this.timers.peek();
-			timer && timer.dueTimeMs <= limitMs;
-			timer = this.timers.peek()
-		) {
-			this.timers.pop();
-			if (!timer.callback) continue;
-			this.elapsedMs = timer.dueTimeMs;
-			limitMs = timer.dueTimeMs;
-			hasRunTimer = true;
-			timer.callback();
-		}
-		return hasRunTimer;
+		const dueTimeMs = this.dueTimesMs.peek();
+		if (dueTimeMs === undefined || dueTimeMs > endTimeMs) return false;
+		const timers = this.timersByDueTimeMs.get(dueTimeMs) ?? [];
+		this.dueTimesMs.pop();
+		this.timersByDueTimeMs.delete(dueTimeMs);
+		this.elapsedMs = dueTimeMs;
+		for (const timer of timers) timer.callback?.();
+		return true;
 	}
 }

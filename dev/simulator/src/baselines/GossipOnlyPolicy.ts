@@ -5,9 +5,12 @@ import type { GroupContext } from '@hallvote/mesh/src/group/GroupContext';
 import type { MeshMessage } from '@hallvote/mesh/src/group/meshMessage';
 import { type Envelope, isControlEvent, type VerifiedEvent } from '@hallvote/protocol';
 
+const REPAIR_INTERVAL_MS = 15_000;
+const ENVELOPE_KEY_BYTES = 8;
+
 /** The first bytes of the nonce. The baselines face no attacker, so they identify an event. */
 export function getEnvelopeKey({ body }: Envelope): string {
-	return String.fromCharCode(...body.subarray(0, 8));
+	return String.fromCharCode(...body.subarray(0, ENVELOPE_KEY_BYTES));
 }
 
 /** What the baselines share: Hallvote's links, encoding and digests, with no beacons or routing. */
@@ -19,7 +22,7 @@ export abstract class GossipOnlyPolicy implements ForwardingPolicy {
 		protected readonly context: GroupContext,
 		rangeIndex: RangeIndex,
 	) {
-		this.digests = new PeerDigests(context, rangeIndex);
+		this.digests = new PeerDigests(context, rangeIndex, REPAIR_INTERVAL_MS);
 	}
 
 	handlePeerConnected(peerId: string): void {

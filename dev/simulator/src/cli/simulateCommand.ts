@@ -67,9 +67,7 @@ async function runCommand(command: Command, output: Output): Promise<void> {
 		onProgress: createProgressPrinter(output),
 	});
 	if (target && exportSource) await writeExportFile(target, exportSource);
-	output.log(
-		json ? JSON.stringify({ ...report, ...report.scenarioMetrics }) : formatReport(report),
-	);
+	output.log(json ? JSON.stringify(report) : formatReport(report));
 }
 
 export function createSimulateCommand(output: Output): Command {

@@ -1,8 +1,8 @@
 import { selectRandomItem } from '@hallvote/mesh/src/topology/random';
 import type { Simulation } from './Simulation';
 
-const ARRIVAL_PERIOD_MS = 10_000;
-const SETTLING_PERIOD_MS = 12_000;
+const ARRIVAL_PERIOD_MS = 5_000;
+const SETTLING_PERIOD_MS = 10_000;
 
 const CHURN_RATIO = 0.01;
 const CHURN_PERIOD_MS = 10_000;

@@ -5,7 +5,7 @@ import type { SendPriority } from '../transport/MeshTransport';
 import type { RangeIndex } from './RangeIndex';
 import { Reconciler, type ReconcilerMessage } from './Reconciler';
 
-export const DIGEST_INTERVAL_MS = 15_000;
+export const DIGEST_INTERVAL_MS = 30_000;
 
 /** A reply takes the lowest priority so that it arrives after the events that it follows. */
 function getPriority(message: ReconcilerMessage): SendPriority {
@@ -21,8 +21,9 @@ export class PeerDigests {
 	constructor(
 		private readonly context: GroupContext,
 		private readonly rangeIndex: RangeIndex,
+		private readonly intervalMs = DIGEST_INTERVAL_MS,
 	) {
-		this.scheduleDigest(DIGEST_INTERVAL_MS * context.random.getFraction());
+		this.scheduleDigest(Math.ceil(intervalMs * context.random.getFraction()));
 	}
 
 	addPeer(peerId: string): void {
@@ -67,7 +68,7 @@ export class PeerDigests {
 
 	private scheduleDigest(delayMs: number): void {
 		this.context.scheduler.setTimer(delayMs, () => {
-			this.scheduleDigest(DIGEST_INTERVAL_MS);
+			this.scheduleDigest(this.intervalMs);
 			this.broadcastDigest();
 		});
 	}

@@ -13,8 +13,9 @@ export const VOTE_GOSSIP_DELAY_MS = 5_000;
 const MAX_DELAYED_VOTE_COUNT = 200;
 
 export const CHAT_BUCKET_LIMITS = { capacity: 20, refillIntervalMs: 1_000 };
-/** In a full hall, one chat message takes more than a second of the shared spectrum. */
-export const LARGE_GROUP_CHAT_TOKEN_COUNT = 10;
+const BYTES_PER_CHAT_TOKEN = 256;
+/** In a full hall, one short chat message takes about a second of the shared spectrum. */
+export const LARGE_GROUP_CHAT_COST_FACTOR = 4;
 
 type Broadcast = (options: SendOptions) => void;
 
@@ -44,7 +45,7 @@ export class Gossip {
 
 		if (isControlEvent(event)) broadcast({ priority: 'control' });
 		else if (event.type === 'vote') this.forwardVote(broadcast, hopCount);
-		else if (event.type === 'chat') this.forwardChat(broadcast, sourcePeerId === undefined);
+		else if (event.type === 'chat') this.forwardChat(broadcast, event, sourcePeerId === undefined);
 		else if (event.type === 'vote.receipt') this.forwardReceipt(broadcast, event.authorKey);
 	}
 
@@ -67,8 +68,14 @@ export class Gossip {
 		}
 	}
 
-	private forwardChat(broadcast: Broadcast, isOwnMessage: boolean): void {
-		const tokenCount = this.context.group.isLargeGroup() ? LARGE_GROUP_CHAT_TOKEN_COUNT : 1;
+	private forwardChat(
+		broadcast: Broadcast,
+		{ envelope }: VerifiedEvent,
+		isOwnMessage: boolean,
+	): void {
+		const costFactor = this.context.group.isLargeGroup() ? LARGE_GROUP_CHAT_COST_FACTOR : 1;
+		const cost = costFactor * Math.ceil(envelope.body.length / BYTES_PER_CHAT_TOKEN);
+		const tokenCount = Math.min(cost, CHAT_BUCKET_LIMITS.capacity);
 		if (isOwnMessage || this.chatBucket.takeTokens(tokenCount)) broadcast({ priority: 'chat' });
 	}
 

@@ -143,7 +143,7 @@ const SCHEMAS: { [Kind in MessageKind]: Schema<MessageContents[Kind]> } = {
 	),
 };
 
-const fieldListSchema = v.tupleWithRest([integer], v.unknown());
+const fieldListSchema = v.instance(Array);
 
 /** Encodes a MessagePack array: the code of the kind, then the fields. */
 export function encodeMeshMessage(message: MeshMessage): Uint8Array {
@@ -153,7 +153,7 @@ export function encodeMeshMessage(message: MeshMessage): Uint8Array {
 /** Returns undefined if `payload` is malformed. Never throws. */
 export function decodeMeshMessage(payload: Uint8Array): MeshMessage | undefined {
 	const [code, ...fields] = decodeMessagePack(fieldListSchema, payload) ?? [];
-	const kind = code === undefined ? undefined : MESSAGE_KINDS[code];
+	const kind = typeof code === 'number' ? MESSAGE_KINDS[code] : undefined;
 	if (kind === undefined) return undefined;
 	const result = v.safeParse(SCHEMAS[kind], fields, { abortEarly: true });
 	return result.success ? ({ kind, ...result.output } as MeshMessage) : undefined;

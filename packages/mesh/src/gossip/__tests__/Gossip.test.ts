@@ -1,7 +1,7 @@
 import { TestMesh } from '../../../test/TestMesh';
 import {
 	CHAT_BUCKET_LIMITS,
-	LARGE_GROUP_CHAT_TOKEN_COUNT,
+	LARGE_GROUP_CHAT_COST_FACTOR,
 	MAX_GOSSIP_HOP_COUNT,
 	VOTE_GOSSIP_DELAY_MS,
 } from '../Gossip';
@@ -107,12 +107,12 @@ describe("other people's votes", () => {
 });
 
 describe('chat', () => {
-	async function countForwardedMessages({ isLargeGroup, intervalMs }) {
+	async function countForwardedMessages({ isLargeGroup = false, intervalMs = 0, textLength = 20 }) {
 		const [author, forwarder, receiver] = network.addPhones(3);
 		await network.connectPhones(author, forwarder, receiver);
 		forwarder.group.setLargeGroup(isLargeGroup);
 		for (let index = 0; index < 2 * CHAT_BUCKET_LIMITS.capacity; index++) {
-			author.publishEvent(network.createChatEvent(`Message ${index}`));
+			author.publishEvent(network.createChatEvent(String(index).padEnd(textLength, '.')));
 			await network.clock.advanceTime(intervalMs);
 		}
 		await network.deliverMessages();
@@ -120,21 +120,27 @@ describe('chat', () => {
 	}
 
 	it('forwards no more of a burst than its token bucket holds', async () => {
-		const messageCount = await countForwardedMessages({ isLargeGroup: false, intervalMs: 0 });
+		const messageCount = await countForwardedMessages({});
 
 		expect(messageCount).toBe(CHAT_BUCKET_LIMITS.capacity);
 	});
 
 	it('forwards less of a burst in a large group', async () => {
-		const messageCount = await countForwardedMessages({ isLargeGroup: true, intervalMs: 0 });
+		const messageCount = await countForwardedMessages({ isLargeGroup: true });
 
-		expect(messageCount).toBe(CHAT_BUCKET_LIMITS.capacity / LARGE_GROUP_CHAT_TOKEN_COUNT);
+		expect(messageCount).toBe(CHAT_BUCKET_LIMITS.capacity / LARGE_GROUP_CHAT_COST_FACTOR);
+	});
+
+	it('forwards fewer messages when they are longer', async () => {
+		const messageCount = await countForwardedMessages({ textLength: 300 });
+
+		expect(messageCount).toBe(CHAT_BUCKET_LIMITS.capacity / 2);
 	});
 
 	it('forwards every message that arrives at the refill rate', async () => {
 		const intervalMs = CHAT_BUCKET_LIMITS.refillIntervalMs;
 
-		const messageCount = await countForwardedMessages({ isLargeGroup: false, intervalMs });
+		const messageCount = await countForwardedMessages({ intervalMs });
 
 		expect(messageCount).toBe(2 * CHAT_BUCKET_LIMITS.capacity);
 	});
