@@ -4,7 +4,7 @@ import {
 	type ImportRowError,
 	MAX_IMPORT_FILE_BYTES,
 	MAX_IMPORT_ROW_COUNT,
-} from '@hallvote/formats';
+} from '@hallvote/formats/import';
 import { quoteValue } from './messages';
 
 const FILE_ERROR_MESSAGES: Record<ImportFileError, string> = {

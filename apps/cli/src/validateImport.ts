@@ -1,4 +1,4 @@
-import { importPolls, type ImportResult, MAX_IMPORT_FILE_BYTES } from '@hallvote/formats';
+import { importPolls, type ImportResult, MAX_IMPORT_FILE_BYTES } from '@hallvote/formats/import';
 import { describeImportErrors, summarizeImport } from './importSummary';
 import { runFileCommand } from './runFileCommand';
 

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { MAX_IMPORT_FILE_BYTES } from '@hallvote/formats';
+import { MAX_IMPORT_FILE_BYTES } from '@hallvote/formats/import';
 import { readSampleExport } from '@hallvote/formats/test/sampleExports';
 
 const REPOSITORY_DIRECTORY = join(__dirname, '../../../..');

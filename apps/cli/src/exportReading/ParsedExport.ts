@@ -1,4 +1,4 @@
-import type { ExportDocument } from '@hallvote/formats';
+import type { ExportDocument } from '@hallvote/formats/export';
 import type { VerificationInput } from './verificationInput';
 
 /** Below the longest string that Node can hold. It also limits a workbook's unzipped size. */

@@ -1,4 +1,5 @@
-import { escapeCsvCell, isWorkbook } from '@hallvote/formats';
+import { escapeCsvCell } from '@hallvote/formats/export';
+import { isWorkbook } from '@hallvote/formats/workbook';
 import type { ParsedExport } from './ParsedExport';
 import { parseJsonExport } from './parseJsonExport';
 import { parseTableExport } from './parseTableExport';

@@ -4,7 +4,7 @@ import {
 	type ExportTable,
 	type ExportTableName,
 	PAYLOAD_COLUMNS,
-} from '@hallvote/formats';
+} from '@hallvote/formats/export';
 import { InputError } from '../InputError';
 import { describeMismatch } from '../messages';
 import type { ParsedExport } from './ParsedExport';

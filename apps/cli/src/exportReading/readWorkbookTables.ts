@@ -1,4 +1,4 @@
-import { readWorkbook, type SheetRow, WorkbookTooLargeError } from '@hallvote/formats';
+import { readWorkbook, type SheetRow, WorkbookTooLargeError } from '@hallvote/formats/workbook';
 import { InputError } from '../InputError';
 import { MAX_EXPORT_FILE_BYTES } from './ParsedExport';
 import type { StatedRow, StatedTable } from './parseTableExport';

@@ -3,7 +3,7 @@ import {
 	type ExportedAdminEvent,
 	type ExportedVote,
 	type ExportSource,
-} from '@hallvote/formats';
+} from '@hallvote/formats/export';
 import {
 	isPrintableText,
 	KEY_BYTES,

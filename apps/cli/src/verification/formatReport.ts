@@ -1,4 +1,4 @@
-import type { ExportedPoll } from '@hallvote/formats';
+import type { ExportedPoll } from '@hallvote/formats/export';
 import { formatKeyFingerprint, type MajorityRule } from '@hallvote/protocol';
 import { quoteValue } from '../messages';
 import type { Verification } from './verifyExportFile';

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { ExportedVote, ExportSourcePoll } from '@hallvote/formats';
+import type { ExportedVote, ExportSourcePoll } from '@hallvote/formats/export';
 import {
 	computeVotesHash,
 	type Hex,

@@ -1,4 +1,4 @@
-import type { ExportedAdminEvent } from '@hallvote/formats';
+import type { ExportedAdminEvent } from '@hallvote/formats/export';
 import {
 	type ControlEventType,
 	decodePayload,

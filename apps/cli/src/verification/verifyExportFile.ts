@@ -1,4 +1,8 @@
-import { buildExportDocument, type ExportedPoll, type ExportSource } from '@hallvote/formats';
+import {
+	buildExportDocument,
+	type ExportedPoll,
+	type ExportSource,
+} from '@hallvote/formats/export';
 import { parseExport } from '../exportReading/parseExport';
 import { recountVotes } from './recountVotes';
 import { verifyAdminEvents } from './verifyAdminEvents';

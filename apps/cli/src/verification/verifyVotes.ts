@@ -1,4 +1,4 @@
-import type { ExportedVote } from '@hallvote/formats';
+import type { ExportedVote } from '@hallvote/formats/export';
 import {
 	computeVoterHash,
 	findVoteError,

@@ -12,14 +12,29 @@ import { writeWorkbook } from './writeWorkbook';
 export const EXPORT_FORMATS = ['xlsx', 'csv', 'json', 'txt'] as const;
 
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
-export type VerifiableFormat = Exclude<ExportFormat, 'txt'>;
+type VerifiableFormat = Exclude<ExportFormat, 'txt'>;
 
 /** Only plain text is translated. The other formats are the same in every language. */
 export type ExportRequest =
 	{ format: VerifiableFormat } | { format: ExportFormat; labels: MinutesLabels };
 
 /** The approximate share of an export's time that hashing and sorting the votes takes. */
-const VOTE_LIST_TIME_SHARES: Record<VerifiableFormat, number> = { xlsx: 0.3, csv: 0.5, json: 0.6 };
+const VOTE_LIST_TIME_SHARES: Record<VerifiableFormat, number> = { xlsx: 0.1, csv: 0.3, json: 0.5 };
+
+export function writeExportDocument(
+	document: ExportDocument,
+	format: VerifiableFormat,
+	task: TaskControl,
+): Promise<Uint8Array> {
+	switch (format) {
+		case 'xlsx':
+			return writeWorkbook(buildExportTables(document), task);
+		case 'csv':
+			return writeCsv(buildExportTables(document), task);
+		case 'json':
+			return writeJson(document, task);
+	}
+}
 
 async function writeVerifiableExport(
 	source: ExportSource,
@@ -29,16 +44,8 @@ async function writeVerifiableExport(
 	const voteListShare = VOTE_LIST_TIME_SHARES[format];
 	const votes = await buildVoteList(source, createSubtask(task, 0, voteListShare));
 	const document = buildExportDocument(source, votes);
-	const writingTask = createSubtask(task, voteListShare, 1);
 	await task.yieldControl();
-	switch (format) {
-		case 'xlsx':
-			return writeWorkbook(buildExportTables(document), writingTask);
-		case 'csv':
-			return writeCsv(buildExportTables(document), writingTask);
-		case 'json':
-			return writeJson(document, writingTask);
-	}
+	return writeExportDocument(document, format, createSubtask(task, voteListShare, 1));
 }
 
 /** In the phone's time zone, since an evening meeting can be on the next day in UTC. */

@@ -1,4 +1,5 @@
-import { concatBytes, encodeUtf8 } from '@hallvote/protocol';
+import { encodeUtf8 } from '@hallvote/protocol';
+import { concatChunks } from '../concatChunks';
 import { BYTE_ORDER_MARK, type Cell, CSV_LINE_ENDING, formatCsvRows } from '../csv';
 import type { TaskControl } from '../task';
 import type { ExportTable } from './exportTables';
@@ -21,5 +22,5 @@ export async function writeCsv(tables: ExportTable[], task: TaskControl): Promis
 		const separator = tableIndex > 0 && startIndex === 0 ? CSV_LINE_ENDING : '';
 		chunks.push(encodeUtf8(separator + formatCsvRows(rows.map((row) => row.map(escapeCsvCell)))));
 	});
-	return concatBytes(...chunks);
+	return concatChunks(chunks);
 }

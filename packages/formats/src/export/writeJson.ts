@@ -1,4 +1,5 @@
-import { concatBytes, encodeUtf8 } from '@hallvote/protocol';
+import { encodeUtf8 } from '@hallvote/protocol';
+import { concatChunks } from '../concatChunks';
 import { forEachSlice, type TaskControl } from '../task';
 import type { ExportDocument } from './ExportDocument';
 
@@ -34,5 +35,5 @@ export async function writeJson(document: ExportDocument, task: TaskControl): Pr
 	writeText('\n\t],\n\t"votes": [');
 	await forEachSlice(votes, VOTES_PER_SLICE, task, writeElements);
 	writeText('\n\t]\n}\n');
-	return concatBytes(...chunks);
+	return concatChunks(chunks);
 }

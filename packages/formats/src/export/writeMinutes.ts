@@ -1,6 +1,5 @@
 import {
 	collapseWhitespace,
-	concatBytes,
 	decideOutcome,
 	encodeUtf8,
 	formatKeyFingerprint,
@@ -9,6 +8,7 @@ import {
 	type MajorityRule,
 	type Outcome,
 } from '@hallvote/protocol';
+import { concatChunks } from '../concatChunks';
 import { forEachSlice, type TaskControl } from '../task';
 import type { ExportSource, ExportSourcePoll } from './ExportSource';
 
@@ -129,5 +129,5 @@ export async function writeMinutes(
 		writeLines(listSummaryLines(sourcePoll, labels));
 		onProgress?.((pollIndex + 1) / source.polls.length);
 	}
-	return concatBytes(...chunks);
+	return concatChunks(chunks);
 }

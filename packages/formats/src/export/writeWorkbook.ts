@@ -1,5 +1,6 @@
-import { concatBytes, encodeUtf8 } from '@hallvote/protocol';
+import { encodeUtf8 } from '@hallvote/protocol';
 import { Zip, ZipDeflate } from 'fflate';
+import { concatChunks } from '../concatChunks';
 import type { TaskControl } from '../task';
 import type { ExportTable } from './exportTables';
 import { forEachTableSlice, type TableSlice } from './tableSlices';
@@ -11,7 +12,9 @@ import {
 	SHEET_END_XML,
 } from './workbookXml';
 
-const COMPRESSION_LEVEL = 1;
+// Even level 1 doubles the time of an export on Hermes. The parts are DEFLATE streams all the same,
+// because some readers refuse a stored part whose size follows its data.
+const COMPRESSION_LEVEL = 0;
 const MAX_COLUMN_WIDTH_CHARACTERS = 60;
 const COLUMN_PADDING_CHARACTERS = 3;
 
@@ -58,5 +61,5 @@ export async function writeWorkbook(tables: ExportTable[], task: TaskControl): P
 		sheetPart.push(encodeUtf8(formatSlice(slice)), slice.isLast);
 	});
 	archive.end();
-	return concatBytes(...chunks);
+	return concatChunks(chunks);
 }

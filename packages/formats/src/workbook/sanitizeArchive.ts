@@ -1,5 +1,6 @@
-import { concatBytes, type YieldControl } from '@hallvote/protocol';
+import { type YieldControl } from '@hallvote/protocol';
 import { strFromU8, strToU8, Unzip, UnzipInflate, zipSync } from 'fflate';
+import { concatChunks } from '../concatChunks';
 
 /** DEFLATE expands its input at most about 1,000 times, so this bounds the work of one slice. */
 const COMPRESSED_BYTES_PER_SLICE = 512;
@@ -56,7 +57,7 @@ export async function sanitizeArchive(
 ): Promise<Uint8Array> {
 	const parts: Record<string, Uint8Array> = {};
 	for (const [partName, chunks] of await inflateParts(archive, maxXmlBytes, yieldControl)) {
-		parts[partName] = disableHyperlinks(concatBytes(...chunks));
+		parts[partName] = disableHyperlinks(concatChunks(chunks));
 		await yieldControl();
 	}
 	return zipSync(parts, { level: 0 });

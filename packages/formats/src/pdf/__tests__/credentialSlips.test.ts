@@ -1,17 +1,12 @@
 import { TestRoom } from '@hallvote/engine/test/TestRoom';
 import { formatInviteLink, MAX_GROUP_NAME_LENGTH, parseInviteLink } from '@hallvote/protocol';
 import { createCredentialSlips } from '../..';
+import { TEST_SLIP_LABELS } from '../../../test/pdfLabels';
 import { RecordingTask, UNINTERRUPTED_TASK } from '../../../test/tasks';
 import { FONT_BYTES, getPageText, readPdfPages, scanQrCodes } from './pdfHelpers';
 
 /** 288 dots per inch, less than an office printer has. */
 const PIXELS_PER_POINT = 4;
-const LABELS = {
-	title: 'Voter pass',
-	instructions: 'Open Hallvote and tap “Scan to join”.',
-	notice: 'Keep this slip private.',
-	sheetInstructions: 'Cut along the solid lines.',
-};
 
 /** The half of each slip that lies between its fold and its right edge. */
 const RIGHT_HALF_BOXES = Array.from({ length: 10 }, (_, index) => ({
@@ -30,7 +25,12 @@ beforeAll(async () => {
 });
 
 async function createSlipPages(slipLinks, task = UNINTERRUPTED_TASK) {
-	const request = { groupName: 'Board', links: slipLinks, fontBytes: FONT_BYTES, labels: LABELS };
+	const request = {
+		groupName: 'Board',
+		links: slipLinks,
+		fontBytes: FONT_BYTES,
+		labels: TEST_SLIP_LABELS,
+	};
 	return readPdfPages(await createCredentialSlips(request, task));
 }
 

@@ -1,19 +1,15 @@
 import { formatInviteLink } from '@hallvote/protocol';
 import { TestGroup } from '@hallvote/protocol/test/TestGroup';
 import { createInvitePoster } from '../..';
+import { TEST_POSTER_LABELS } from '../../../test/pdfLabels';
 import { UNINTERRUPTED_TASK } from '../../../test/tasks';
 import { PAGE_SIZE } from '../theme';
 import { FONT_BYTES, getPageText, readPdfPages, scanQrCodes } from './pdfHelpers';
 
 const LINK = formatInviteLink(new TestGroup().invite);
-const LABELS = {
-	subtitle: 'Únete y vota',
-	steps: ['Abre Hallvote', 'Toca «Escanear para unirse»', 'Mantén el Bluetooth activado'],
-	notice: 'Cualquier persona con este código puede unirse.',
-};
 
 async function createPosterPages(groupName = 'Riverside Co-op') {
-	const request = { groupName, link: LINK, fontBytes: FONT_BYTES, labels: LABELS };
+	const request = { groupName, link: LINK, fontBytes: FONT_BYTES, labels: TEST_POSTER_LABELS };
 	return readPdfPages(await createInvitePoster(request, UNINTERRUPTED_TASK));
 }
 

@@ -1,0 +1,3 @@
+export * from './readWorkbook';
+export { WorkbookTooLargeError } from './sanitizeArchive';
+export type { SheetRow } from './sheetRows';
