@@ -41,7 +41,10 @@ export class EngineRuntime {
 	setForeground(isForeground: boolean): void {
 		if (isForeground === this.isForeground) return;
 		this.isForeground = isForeground;
-		if (isForeground && this.unsubscribeFromMesh) this.dependencies.mesh.resynchronize();
+		if (isForeground && this.unsubscribeFromMesh) {
+			this.dependencies.mesh.resynchronize();
+			for (const { relay } of this.groups.listSessions()) relay?.reconnect();
+		}
 		this.updateTransports();
 	}
 
@@ -78,6 +81,10 @@ export class EngineRuntime {
 			mesh.stop();
 			this.unsubscribeFromMesh();
 			this.unsubscribeFromMesh = undefined;
+		}
+		for (const { relay } of this.groups.listSessions()) {
+			if (shouldRun) relay?.start();
+			else relay?.stop();
 		}
 	}
 

@@ -20,6 +20,7 @@ export class UnroutedVoteQueue implements UnroutedVotes {
 		const votesById = this.getVotesById();
 		if (votesById.has(vote.id) || votesById.size >= MAX_UNROUTED_VOTE_COUNT) return;
 		votesById.set(vote.id, vote);
+		this.context.notifications.emit('unroutedVoteAdded');
 		await this.table.putRecord(vote.id, toStoredEnvelope(vote));
 	}
 

@@ -51,6 +51,7 @@ export interface GroupNotifications {
 	pollChanged(poll: Poll): void;
 	ownVoteCast(vote: VerifiedEvent<'vote'>): void;
 	ownVoteChanged(pollId: string): void;
+	unroutedVoteAdded(): void;
 }
 
 /** The keys, state and storage that the parts of one group share. */
@@ -147,13 +148,15 @@ export class GroupContext {
 
 	/** Reports the failure of `task`, which no user action is waiting for. */
 	runInBackground(task: Promise<unknown>): void {
-		task.catch((error: unknown) => {
-			if (this.isClosed) return;
-			this.engine.logger.warn('A background task failed', error);
-			if (error instanceof EngineError && error.code === 'storageFailed') {
-				this.engine.emitUpdate({ type: 'storageFailed' });
-			}
-		});
+		task.catch((error: unknown) => this.reportError(error));
+	}
+
+	reportError(error: unknown): void {
+		if (this.isClosed) return;
+		this.engine.logger.warn('A background task failed', error);
+		if (error instanceof EngineError && error.code === 'storageFailed') {
+			this.engine.emitUpdate({ type: 'storageFailed' });
+		}
 	}
 
 	emitUpdate(update: EngineUpdate): void {

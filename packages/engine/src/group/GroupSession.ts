@@ -10,6 +10,7 @@ import { PollClocks } from '../polls/PollClocks';
 import { RecentPolls } from '../polls/RecentPolls';
 import { TallyPublisher } from '../polls/TallyPublisher';
 import { VoteStore } from '../polls/VoteStore';
+import { RelayClient } from '../relay/RelayClient';
 import { ChatChannel } from './ChatChannel';
 import { ConnectivityPublisher } from './ConnectivityPublisher';
 import type { EventSource, GroupContext } from './GroupContext';
@@ -33,6 +34,8 @@ export class GroupSession {
 	readonly tallies: TallyPublisher;
 	readonly views: ViewPublisher;
 	readonly receiver: EventReceiver;
+	/** Undefined in a group that has the relay off. */
+	readonly relay?: RelayClient;
 
 	constructor(
 		readonly context: GroupContext,
@@ -50,6 +53,7 @@ export class GroupSession {
 		this.tallies = new TallyPublisher(context, this.votes);
 		this.views = new ViewPublisher(context, this.ownVotes, this.icon);
 		this.receiver = new EventReceiver(context, this);
+		if (context.membership.isRelayEnabled) this.relay = new RelayClient(this);
 	}
 
 	start(): void {
@@ -71,6 +75,7 @@ export class GroupSession {
 	}
 
 	async stop(): Promise<void> {
+		this.relay?.stop();
 		this.context.engine.mesh.removeGroup(this.context.groupId);
 		await this.context.close();
 	}
