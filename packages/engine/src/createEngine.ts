@@ -1,4 +1,9 @@
-import { formatInviteLink, formatKeyFingerprint, formatMemberCode } from '@hallvote/protocol';
+import {
+	formatInviteLink,
+	formatKeyFingerprint,
+	formatMemberCode,
+	prepareSigning,
+} from '@hallvote/protocol';
 import type { EngineDependencies } from './api/dependencies';
 import type { Engine } from './api/Engine';
 import { EngineRuntime } from './EngineRuntime';
@@ -14,6 +19,7 @@ type Command<Result> = (session: GroupSession) => Promise<Result>;
 
 /** Loads the stored groups and starts their transports. */
 export async function createEngine(dependencies: EngineDependencies): Promise<Engine> {
+	prepareSigning();
 	const runtime = new EngineRuntime(dependencies);
 	const { groups } = runtime;
 	await runtime.changeMembership(() => groups.loadGroups());

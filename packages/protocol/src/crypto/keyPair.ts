@@ -4,6 +4,10 @@ import { fromHex, type Hex, toHex } from '../encoding/bytes';
 export const KEY_BYTES = 32;
 export const SIGNATURE_BYTES = 64;
 
+// On Hermes, this table takes a third as long to build as the default one, and signs nearly as fast.
+const BASE_POINT_WINDOW_BITS = 4;
+ed25519.Point.BASE.precompute(BASE_POINT_WINDOW_BITS);
+
 export interface KeyPair {
 	/** The Ed25519 private key of RFC 8032. */
 	seed: Hex;
@@ -12,6 +16,11 @@ export interface KeyPair {
 
 export function createKeyPair(seed: Uint8Array): KeyPair {
 	return { seed: toHex(seed), publicKey: toHex(ed25519.getPublicKey(seed)) };
+}
+
+/** Builds the multiplication table, which would otherwise delay the first signature. */
+export function prepareSigning(): void {
+	ed25519.getPublicKey(new Uint8Array(KEY_BYTES));
 }
 
 export function signMessage(keyPair: KeyPair, message: Uint8Array): Hex {
