@@ -1,7 +1,7 @@
 import type { TestPhone } from '@hallvote/engine/test/TestPhone';
 import type { TestRoom } from '@hallvote/engine/test/TestRoom';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus, BackHandler, type Role } from 'react-native';
+import { AppState, type AppStateStatus, BackHandler, Dimensions, type Role } from 'react-native';
 import { App } from '../src/App';
 import { startEngine } from '../src/providers/startEngine';
 import { FakeDevice } from './FakeDevice';
@@ -10,6 +10,8 @@ jest.mock('../src/providers/startEngine');
 
 /** Long enough for a sheet or a dialog to finish its animation. */
 const ANIMATION_TIME_MS = 300;
+/** React Native's Jest preset reports a `fontScale` of 2. */
+const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** Replaces `emitter.addEventListener`, and returns the live set of its listeners. */
 function captureListeners<Listener>(emitter: typeof AppState | typeof BackHandler): Set<Listener> {
@@ -32,6 +34,7 @@ export class TestApp {
 		private readonly phone: TestPhone,
 	) {
 		AppState.currentState = 'active';
+		Dimensions.set({ window: WINDOW });
 		jest.mocked(startEngine).mockImplementation(async () => phone.engine);
 	}
 
@@ -46,11 +49,11 @@ export class TestApp {
 		await this.press(/^Board,/);
 	}
 
-	async restart(): Promise<void> {
+	/** Closes the app, so that the next launch has only what was stored. */
+	async terminate(): Promise<void> {
 		screen.unmount();
 		await this.waitUntilIdle();
 		await this.phone.start();
-		await this.launch();
 	}
 
 	async press(name: string | RegExp, role: Role = 'button'): Promise<void> {

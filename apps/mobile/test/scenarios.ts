@@ -56,3 +56,8 @@ export async function issueCredentials(room: TestRoom, credentialCount: number):
 	await batch.recordIssuance();
 	return batch.links;
 }
+
+export async function submitVote(app: TestApp, optionLabel: string): Promise<void> {
+	await app.press(optionLabel, 'radio');
+	await app.press('Submit vote');
+}

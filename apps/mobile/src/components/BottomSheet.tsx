@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Portal } from 'react-native-paper';
 import { useHiddenBackground } from '../providers/BottomSheetHost';
-import { borderRadius, spacing, useAppTheme } from '../theme/theme';
+import { borderRadius, MAX_BAR_FONT_SCALE, spacing } from '../theme/theme';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
-import { layoutStyles } from './layoutStyles';
+import { ModalSurface } from './ModalSurface';
 import { Text } from './Text';
 
 interface BottomSheetProps {
@@ -27,47 +27,50 @@ export function BottomSheet({
 	children,
 }: BottomSheetProps): ReactElement {
 	const { t } = useTranslation();
-	const { colors } = useAppTheme();
 	useHiddenBackground(isVisible);
 
 	return (
 		<Portal>
-			<Modal
-				visible={isVisible}
+			<ModalSurface
+				role="dialog"
+				label={title}
+				isVisible={isVisible}
 				onDismiss={onDismiss}
-				overlayAccessibilityLabel={t('dismiss')}
-				style={styles.overlay}
-				contentContainerStyle={[styles.sheet, { backgroundColor: colors.surface }]}
+				overlayStyle={styles.overlay}
+				surfaceStyle={styles.sheet}
 			>
-				<View role="dialog" aria-label={title} aria-hidden={!isVisible} style={layoutStyles.shrink}>
-					<ScrollView
-						bounces={false}
-						keyboardShouldPersistTaps="handled"
-						contentContainerStyle={styles.content}
-					>
-						<View>
-							<View style={styles.titleRow}>
-								<Text role="heading" variant="titleLarge" style={styles.title}>
-									{title}
-								</Text>
-								<IconButton
-									icon="close"
-									label={t('close')}
-									color="onSurfaceVariant"
-									onPress={onDismiss}
-								/>
-							</View>
-							{subtitle !== undefined && (
-								<Text color="onSurfaceVariant" style={styles.subtitle}>
-									{subtitle}
-								</Text>
-							)}
+				<ScrollView
+					bounces={false}
+					keyboardShouldPersistTaps="handled"
+					contentContainerStyle={styles.content}
+				>
+					<View>
+						<View style={styles.titleRow}>
+							<Text
+								role="heading"
+								variant="titleLarge"
+								maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+								style={styles.title}
+							>
+								{title}
+							</Text>
+							<IconButton
+								icon="close"
+								label={t('close')}
+								color="onSurfaceVariant"
+								onPress={onDismiss}
+							/>
 						</View>
-						{children}
-					</ScrollView>
-					<Footer isTransparent>{footer}</Footer>
-				</View>
-			</Modal>
+						{subtitle !== undefined && (
+							<Text color="onSurfaceVariant" style={styles.subtitle}>
+								{subtitle}
+							</Text>
+						)}
+					</View>
+					{children}
+				</ScrollView>
+				<Footer isTransparent>{footer}</Footer>
+			</ModalSurface>
 		</Portal>
 	);
 }
@@ -75,7 +78,6 @@ export function BottomSheet({
 const styles = StyleSheet.create({
 	overlay: { justifyContent: 'flex-end', marginBottom: 0 },
 	sheet: {
-		maxHeight: '96%',
 		borderTopLeftRadius: borderRadius.extraLarge,
 		borderTopRightRadius: borderRadius.extraLarge,
 	},

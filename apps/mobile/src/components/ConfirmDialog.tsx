@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Modal } from 'react-native-paper';
-import { borderRadius, spacing, useAppTheme } from '../theme/theme';
+import { borderRadius, spacing } from '../theme/theme';
 import { Button } from './Button';
 import { layoutStyles } from './layoutStyles';
+import { ModalSurface } from './ModalSurface';
 import { Text } from './Text';
+
+const MAX_PORTRAIT_WIDTH = 360;
+const MAX_LANDSCAPE_WIDTH = 560;
 
 export interface Confirmation {
 	title: string;
@@ -24,30 +27,23 @@ interface ConfirmDialogProps {
 
 export function ConfirmDialog({ confirmation, onClose }: ConfirmDialogProps): ReactElement {
 	const { t } = useTranslation();
-	const { colors } = useAppTheme();
 	const { title, message, confirmLabel, cancelLabel, isDestructive, content } = confirmation;
-	const { width, height } = useWindowDimensions();
-	const isLandscape = width > height;
+	const windowSize = useWindowDimensions();
+	const isLandscape = windowSize.width > windowSize.height;
+	const maxWidth = isLandscape ? MAX_LANDSCAPE_WIDTH : MAX_PORTRAIT_WIDTH;
+	const width = Math.min(maxWidth, windowSize.width - 2 * spacing.extraLarge);
 	const buttonStyle = isLandscape && layoutStyles.fill;
 
 	return (
-		<Modal
-			visible
+		<ModalSurface
+			role="alertdialog"
+			label={title}
+			isVisible
 			onDismiss={() => onClose(false)}
-			overlayAccessibilityLabel={t('dismiss')}
-			style={styles.overlay}
-			contentContainerStyle={[
-				styles.dialog,
-				isLandscape && styles.wideDialog,
-				{ backgroundColor: colors.surface },
-			]}
+			overlayStyle={layoutStyles.centered}
+			surfaceStyle={{ width, borderRadius: borderRadius.extraLarge }}
 		>
-			<ScrollView
-				role="alertdialog"
-				aria-label={title}
-				bounces={false}
-				contentContainerStyle={styles.content}
-			>
+			<ScrollView bounces={false} contentContainerStyle={styles.content}>
 				<Text role="heading" variant="titleLarge">
 					{title}
 				</Text>
@@ -70,20 +66,12 @@ export function ConfirmDialog({ confirmation, onClose }: ConfirmDialogProps): Re
 					/>
 				</View>
 			</ScrollView>
-		</Modal>
+		</ModalSurface>
 	);
 }
 
 const styles = StyleSheet.create({
-	overlay: { alignItems: 'center', padding: spacing.large },
-	dialog: {
-		width: '100%',
-		maxWidth: 360,
-		maxHeight: '100%',
-		borderRadius: borderRadius.extraLarge,
-	},
-	wideDialog: { maxWidth: 560 },
-	actionRow: { flexDirection: 'row-reverse' },
 	content: { gap: spacing.medium, padding: 20 },
 	actions: { gap: spacing.small, marginTop: spacing.small },
+	actionRow: { flexDirection: 'row-reverse' },
 });

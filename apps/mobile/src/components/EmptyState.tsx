@@ -49,12 +49,13 @@ export function EmptyState({
 					{message}
 				</Text>
 			</View>
-			{children}
+			{children && <View style={styles.action}>{children}</View>}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
 	container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+	action: { minWidth: 200, maxWidth: '100%' },
 	text: { width: '100%', maxWidth: MAX_TEXT_WIDTH },
 });

@@ -23,21 +23,22 @@ export function Screen({
 	const { bottom } = useSafeAreaInsets();
 	// With large text, a pinned footer would leave a small phone no room for the content.
 	const isFooterPinned = !useIsLargeText() || !isScrollable;
+	const insetStyle = !footer && { paddingBottom: bottom };
 	const footerElement = footer ? <Footer>{footer}</Footer> : null;
 
 	return (
-		<View style={[layoutStyles.fill, !footer && { paddingBottom: bottom }]}>
+		<View style={layoutStyles.fill}>
 			<AppBar {...appBarProps} />
 			{isScrollable ? (
 				<ScrollView
 					keyboardShouldPersistTaps="handled"
-					contentContainerStyle={styles.scrollContent}
+					contentContainerStyle={[styles.scrollContent, insetStyle]}
 				>
 					<View style={layoutStyles.screenContent}>{children}</View>
 					{!isFooterPinned && footerElement}
 				</ScrollView>
 			) : (
-				<View style={layoutStyles.fill}>{children}</View>
+				<View style={[layoutStyles.fill, insetStyle]}>{children}</View>
 			)}
 			{isFooterPinned && footerElement}
 		</View>

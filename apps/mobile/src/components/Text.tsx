@@ -7,6 +7,9 @@ import {
 } from 'react-native';
 import { type ColorName, type TextVariant, useAppTheme } from '../theme/theme';
 
+/** Headings grow less than body text, as in both systems' own apps, so that words still fit. */
+const MAX_SCALED_FONT_SIZE_DP = 36;
+
 interface TextProps extends NativeTextProps {
 	variant?: TextVariant;
 	color?: ColorName;
@@ -27,6 +30,7 @@ export function Text({
 
 	return (
 		<NativeText
+			maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE_DP / fonts[variant].fontSize)}
 			{...textProps}
 			style={[
 				fonts[variant],

@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { darkTheme, lightTheme } from '../theme/theme';
 
 /** Follows the system's colour scheme and Reduce Motion settings. */
@@ -22,5 +22,10 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
 		[baseTheme, isReduceMotionEnabled],
 	);
 
-	return <PaperProvider theme={theme}>{children}</PaperProvider>;
+	// PaperProvider overwrites the animation scale of the theme that it is given.
+	return (
+		<PaperProvider theme={baseTheme}>
+			<PaperThemeProvider theme={theme}>{children}</PaperThemeProvider>
+		</PaperProvider>
+	);
 }

@@ -1,17 +1,31 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
+
+const MIN_REGULAR_WINDOW_HEIGHT_DP = 720;
+const MAX_COMPACT_HEIGHT_DP = 124;
 
 interface IllustrationProps {
 	width: number;
 	height: number;
+	/** By default a drawing shrinks in a short window or beside large text, to leave room for text. */
+	canShrinkVertically?: boolean;
 	children: ReactNode;
 }
 
 /** A decorative drawing that shrinks to fit a narrow parent. Shapes have no fill by default. */
-export function Illustration({ width, height, children }: IllustrationProps): ReactElement {
+export function Illustration({
+	width,
+	height,
+	canShrinkVertically = true,
+	children,
+}: IllustrationProps): ReactElement {
+	const { height: windowHeight, fontScale } = useWindowDimensions();
+	const isCompact = canShrinkVertically && windowHeight / fontScale < MIN_REGULAR_WINDOW_HEIGHT_DP;
+	const scale = isCompact ? Math.min(1, MAX_COMPACT_HEIGHT_DP / height) : 1;
+
 	return (
-		<View aria-hidden style={[styles.frame, { maxWidth: width }]}>
+		<View aria-hidden style={[styles.frame, { maxWidth: width * scale }]}>
 			<View style={{ aspectRatio: width / height }}>
 				<Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
 					<G fill="none" strokeLinecap="round" strokeLinejoin="round">

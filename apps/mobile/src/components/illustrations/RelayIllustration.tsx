@@ -22,6 +22,7 @@ export function RelayIllustration({ isEnabled }: { isEnabled: boolean }): ReactE
 
 	return (
 		<Illustration width={326} height={124}>
+			<Rect width={326} height={124} rx={12} fill={colors.primaryTint} />
 			<Path d={EDGES_PATH} stroke={colors.primaryMuted} strokeWidth={1.5} />
 			<Nodes nodes={NODES} fill={colors.surface} stroke={colors.primaryMuted} strokeWidth={2} />
 			<Circle cx={92} cy={66} r={8} fill={colors.primary} />

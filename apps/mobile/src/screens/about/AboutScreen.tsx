@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { IconTile } from '../../components/IconTile';
+import { RelayIllustration } from '../../components/illustrations/RelayIllustration';
 import { layoutStyles } from '../../components/layoutStyles';
 import { Notice } from '../../components/Notice';
 import { NumberedStep } from '../../components/NumberedStep';
@@ -26,6 +27,7 @@ export function AboutScreen(): ReactElement {
 	return (
 		<Screen title={t('title')}>
 			<Card style={styles.card}>
+				<RelayIllustration isEnabled />
 				{STEPS.map((step, index) => (
 					<NumberedStep key={step} number={index + 1}>
 						{t(`steps.${step}`)}

@@ -8,7 +8,7 @@ import { RelayIllustration } from '../../components/illustrations/RelayIllustrat
 import { layoutStyles } from '../../components/layoutStyles';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
-import { borderRadius, spacing, useAppTheme } from '../../theme/theme';
+import { spacing } from '../../theme/theme';
 
 interface RelayCardProps {
 	isEnabled: boolean;
@@ -17,7 +17,6 @@ interface RelayCardProps {
 
 export function RelayCard({ isEnabled, onChange }: RelayCardProps): ReactElement {
 	const { t } = useTranslation('groups');
-	const { colors } = useAppTheme();
 
 	return (
 		<Card style={styles.card}>
@@ -28,7 +27,7 @@ export function RelayCard({ isEnabled, onChange }: RelayCardProps): ReactElement
 				value={isEnabled}
 				onValueChange={onChange}
 			/>
-			<View style={[styles.illustration, { backgroundColor: colors.primaryTint }]}>
+			<View style={styles.illustration}>
 				<RelayIllustration isEnabled={isEnabled} />
 			</View>
 			<Text color="onSurfaceVariant">{t('create.relayDescription')}</Text>
@@ -45,6 +44,6 @@ export function RelayCard({ isEnabled, onChange }: RelayCardProps): ReactElement
 
 const styles = StyleSheet.create({
 	card: { gap: spacing.medium, paddingTop: spacing.medium },
-	illustration: { marginTop: -spacing.extraSmall, borderRadius: borderRadius.medium },
+	illustration: { marginTop: -spacing.extraSmall },
 	warning: { gap: spacing.small },
 });

@@ -38,7 +38,7 @@ export function PeerDiagram({ peerStrengths }: { peerStrengths: SignalStrength[]
 	const { strong, good, weak } = SIGNAL_APPEARANCES;
 
 	return (
-		<Illustration width={DIAGRAM_SIZE} height={DIAGRAM_SIZE}>
+		<Illustration width={DIAGRAM_SIZE} height={DIAGRAM_SIZE} canShrinkVertically={false}>
 			<G transform={`translate(${DIAGRAM_SIZE / 2} ${DIAGRAM_SIZE / 2})`}>
 				<Circle r={weak.ringRadius} stroke={colors.outlineVariant} />
 				<Circle r={good.ringRadius} fill={colors.primaryTint} />

@@ -9,7 +9,7 @@ import { useEngine } from '../../providers/EngineProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectGroup } from '../../store/selectors';
 import { BallotOptions } from './BallotOptions';
-import { GeofenceAction } from './GeofenceAction';
+import { GeofenceActions } from './GeofenceActions';
 import { GeofenceStatusCard } from './GeofenceStatusCard';
 import { PollLayout } from './PollLayout';
 import { useBallotForm } from './useBallotForm';
@@ -64,10 +64,11 @@ export function BallotScreen({ poll, onFinish }: BallotScreenProps): ReactElemen
 				poll={poll}
 				subtitle={t('geofence.subtitle')}
 				footer={
-					<>
-						<GeofenceAction reason={blocker.reason} geofenceCheck={geofenceCheck} />
-						{keepButton ?? submitButton}
-					</>
+					<GeofenceActions
+						reason={blocker.reason}
+						geofenceCheck={geofenceCheck}
+						ballotButton={keepButton ?? submitButton}
+					/>
 				}
 			>
 				<GeofenceStatusCard blocker={blocker} />

@@ -15,7 +15,7 @@ export const common = {
 	pollStatus: { draft: 'Draft', open: 'Open', closed: 'Closed' },
 	discard: {
 		title: 'Discard your changes?',
-		message: 'What you entered here has not been saved.',
+		message: 'What you entered will be lost.',
 		confirm: 'Discard',
 		cancel: 'Keep editing',
 	},

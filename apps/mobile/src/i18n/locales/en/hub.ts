@@ -28,7 +28,7 @@ export const hub = {
 		privacy: { title: 'No pairing, no names', message: 'Only your group can read what is sent.' },
 		battery: {
 			title: 'Stops by itself',
-			message: 'It runs in the background only during a meeting.',
+			message: 'No background use between meetings.',
 		},
 		continue: 'Continue',
 		notNow: 'Not now',

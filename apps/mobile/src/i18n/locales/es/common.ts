@@ -18,7 +18,7 @@ export const common: Translation<typeof english> = {
 	pollStatus: { draft: 'Borrador', open: 'Abierta', closed: 'Cerrada' },
 	discard: {
 		title: '¿Descartar los cambios?',
-		message: 'Lo que has introducido aquí no se ha guardado.',
+		message: 'Se perderá lo que has introducido.',
 		confirm: 'Descartar',
 		cancel: 'Seguir editando',
 	},

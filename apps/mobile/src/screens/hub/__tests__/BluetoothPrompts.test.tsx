@@ -1,0 +1,68 @@
+import { act, screen } from '@testing-library/react-native';
+import { createMemberScenario } from '../../../../test/scenarios';
+
+async function launchHub(bluetooth, permission = 'granted') {
+	const scenario = await createMemberScenario();
+	scenario.phone.transport.setState({ bluetooth, isStalled: false });
+	await scenario.room.waitForDelivery();
+	scenario.app.device.permissionStatuses.bluetooth = permission;
+	await scenario.app.launchInGroup();
+	return scenario;
+}
+
+describe('BluetoothPrompts', () => {
+	it('gives the reason before the system prompt', async () => {
+		const { app } = await launchHub('unauthorized', 'denied');
+
+		expect(screen.getByText('Hallvote needs Bluetooth')).toBeOnTheScreen();
+		expect(app.device.promptedPermissions).toEqual([]);
+	});
+
+	it('prompts after Continue', async () => {
+		const { app } = await launchHub('unauthorized', 'denied');
+
+		await app.press('Continue');
+
+		expect(app.device.promptedPermissions).toEqual(['bluetooth']);
+	});
+
+	it('can still prompt from the banner after Not now', async () => {
+		const { app } = await launchHub('unauthorized', 'denied');
+		await app.press('Not now');
+
+		await app.press('Allow');
+
+		expect(app.device.promptedPermissions).toEqual(['bluetooth']);
+	});
+
+	it.each([
+		['off', 'granted', 'bluetooth'],
+		['unauthorized', 'blocked', 'app'],
+	])(
+		'with Bluetooth %s and the permission %s, links to the %s settings',
+		async (bluetooth, permission, expectedPage) => {
+			const { app } = await launchHub(bluetooth, permission);
+
+			await app.press('Settings');
+
+			expect(app.device.openedSettingsPages).toEqual([expectedPage]);
+		},
+	);
+
+	it('keeps the banner on another tab', async () => {
+		const { app } = await launchHub('off');
+
+		await app.press('Chat', 'tab');
+
+		expect(screen.getByText('Bluetooth is off')).toBeOnTheScreen();
+	});
+
+	it('removes the banner when Bluetooth is turned on', async () => {
+		const { room, phone } = await launchHub('off');
+
+		act(() => phone.transport.setState({ bluetooth: 'on', isStalled: false }));
+		await act(() => room.waitForDelivery());
+
+		expect(screen.queryByText('Bluetooth is off')).toBeNull();
+	});
+});
