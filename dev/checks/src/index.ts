@@ -1,1 +1,2 @@
 export { runOnHermes } from './hermes/runOnHermes';
+export { withTemporaryDirectory } from './withTemporaryDirectory';

@@ -1,6 +1,4 @@
-import { createOpenSslVerifier } from '@hallvote/protocol';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { createPublicKey, verify } from 'react-native-quick-crypto';
 import type { PlatformServices } from '../providers/PlatformServices';
 import { NativeBleAdapter } from './bluetooth/NativeBleAdapter';
 import { getRelayUrl, isMapAvailable } from './buildSettings';
@@ -15,6 +13,7 @@ import { locationService } from './locationService';
 import { NativeBackgroundService } from './NativeBackgroundService';
 import { NativePermissionService } from './NativePermissionService';
 import { systemEnvironment } from './systemEnvironment';
+import { verifyWithQuickCrypto } from './verifyWithQuickCrypto';
 
 const DATABASE_NAME = 'hallvote';
 
@@ -26,7 +25,7 @@ export function createPlatformServices(): PlatformServices {
 		environment: systemEnvironment,
 		storage: createAsyncStorage(DATABASE_NAME),
 		secureStorage: keychainStorage,
-		verifier: createOpenSslVerifier({ createPublicKey, verify }),
+		verifier: verifyWithQuickCrypto,
 		bleAdapter: new NativeBleAdapter(permissions, logger),
 		relayNetwork: createRelayNetwork(getRelayUrl()),
 		permissions,

@@ -4,6 +4,8 @@ import { NativeModules } from 'react-native';
 // Importing this file installs a mock of each library's native module, under the library's own
 // JavaScript. Import it before the code under test.
 
+jest.mock('react-native-nitro-modules', () => jest.requireActual('./mockNitroModules'));
+
 /** Base64 contents by path. */
 export const files = new Map<string, string>();
 export const keychainEntries = new Map<string, string>();
@@ -16,7 +18,6 @@ function listPathsWithin(path: string) {
 }
 
 export const nativeModules = {
-	NitroModules: { install: jest.fn() },
 	QuickBase64: {},
 	ImagePicker: { launchImageLibrary: jest.fn() },
 	ReactNativeFs: {

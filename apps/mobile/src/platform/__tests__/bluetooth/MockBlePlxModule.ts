@@ -1,4 +1,3 @@
-import { BleErrorCode } from 'react-native-ble-plx';
 import {
 	AIR_LATENCY_MS,
 	type MockLink,
@@ -12,6 +11,16 @@ const SUBSCRIPTION_DURATION_MS = 3 * AIR_LATENCY_MS;
 const SCAN_INTERVAL_MS = 250;
 const DEFAULT_MTU_BYTES = 23;
 const IOS_MTU_BYTES = 185;
+
+// Not imported, because ble-plx must not load before this mock is installed.
+export enum BleErrorCode {
+	OperationCancelled = 2,
+	DeviceDisconnected = 201,
+	DeviceNotConnected = 205,
+	CharacteristicWriteFailed = 401,
+	CharacteristicNotFound = 404,
+	LocationServicesDisabled = 601,
+}
 
 /** ble-plx passes an error to JavaScript as JSON. */
 function encodeError(errorCode: BleErrorCode, details = {}) {
@@ -27,6 +36,8 @@ export class MockBlePlxModule {
 	readonly DisconnectionEvent = 'DisconnectionEvent';
 	readonly events = new NativeEvents();
 	readonly createClient = jest.fn();
+	readonly addListener = jest.fn();
+	readonly removeListeners = jest.fn();
 	adapterState = 'PoweredOn';
 	rssi = -60;
 	scanErrorCode?: BleErrorCode;

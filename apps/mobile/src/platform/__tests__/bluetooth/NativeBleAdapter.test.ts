@@ -1,7 +1,6 @@
-import { BleErrorCode } from 'react-native-ble-plx';
 import { AdapterPair, recordEvents } from './AdapterPair';
 import { createMockPhone } from './createMockPhone';
-import { CONNECT_DURATION_MS } from './MockBlePlxModule';
+import { BleErrorCode, CONNECT_DURATION_MS } from './MockBlePlxModule';
 import { MockRadio } from './MockRadio';
 
 jest.useRealTimers();
