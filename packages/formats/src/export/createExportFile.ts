@@ -1,6 +1,7 @@
 import { createOutputFile, type OutputFile } from '../outputFile';
 import { createSubtask, type TaskControl } from '../task';
 import { buildExportDocument } from './buildExportDocument';
+import type { ExportDocument } from './ExportDocument';
 import type { ExportSource } from './ExportSource';
 import { buildExportTables } from './exportTables';
 import { buildVoteList } from './voteList';
@@ -19,7 +20,7 @@ export type ExportRequest =
 	{ format: VerifiableFormat } | { format: ExportFormat; labels: MinutesLabels };
 
 /** The approximate share of an export's time that hashing and sorting the votes takes. */
-const VOTE_LIST_TIME_SHARES: Record<VerifiableFormat, number> = { xlsx: 0.1, csv: 0.3, json: 0.5 };
+const VOTE_LIST_TIME_SHARES: Record<VerifiableFormat, number> = { xlsx: 0.15, csv: 0.4, json: 0.5 };
 
 export function writeExportDocument(
 	document: ExportDocument,

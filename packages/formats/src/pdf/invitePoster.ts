@@ -32,8 +32,7 @@ function padHorizontally(box: Box): Box {
 	return { ...box, x: box.x + TEXT_PADDING, width: box.width - 2 * TEXT_PADDING };
 }
 
-async function drawCard(canvas: Canvas, headings: string[]): Promise<void> {
-	const [title = '', subtitle = ''] = headings;
+async function drawCard(canvas: Canvas, title: string, subtitle: string): Promise<void> {
 	canvas.drawRoundedBox(CARD_BOX, 28, COLORS.primary);
 	canvas.drawRoundedBox(QR_PANEL_BOX, 18, COLORS.surface);
 	drawArtwork(canvas, MESH_MOTIF, MOTIF_BOX, MOTIF_BOX.width);
@@ -79,7 +78,8 @@ export async function createInvitePoster(
 
 	// If the font has none of the name's characters, the subtitle takes its place.
 	const hasPrintableName = textLayout.removeUnsupportedCharacters(groupName) !== '';
-	await drawCard(canvas, hasPrintableName ? [groupName, labels.subtitle] : [labels.subtitle]);
+	if (hasPrintableName) await drawCard(canvas, groupName, labels.subtitle);
+	else await drawCard(canvas, labels.subtitle, '');
 	await drawSteps(canvas, labels.steps);
 	await drawNotice(canvas, labels.notice);
 	const qrCodeTopLeft = {

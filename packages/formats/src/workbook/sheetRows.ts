@@ -28,13 +28,18 @@ function readCell(cell: CellObject): SheetCell {
 }
 
 /** A cell that is merged down several rows applies to each of them, but only the first stores it. */
-function fillMergedCell(rowsByIndex: Map<number, SheetRow>, { s: start, e: end }: Range): void {
-	const cell = rowsByIndex.get(start.r)?.cells.get(start.c);
-	if (!cell) return;
-	for (let rowIndex = start.r + 1; rowIndex <= end.r; rowIndex++) {
-		const row = rowsByIndex.get(rowIndex);
-		if (!row || row.cells.get(start.c) === cell) return;
-		row.cells.set(start.c, cell);
+function fillMergedCells(rowsByIndex: Map<number, SheetRow>, ranges: Range[]): void {
+	const mergedCells = new Set<SheetCell | undefined>();
+	for (const { s: start, e: end } of ranges) {
+		const cell = rowsByIndex.get(start.r)?.cells.get(start.c);
+		if (!cell) continue;
+		mergedCells.add(cell);
+		for (let rowIndex = start.r + 1; rowIndex <= end.r; rowIndex++) {
+			const row = rowsByIndex.get(rowIndex);
+			// Overlapping ranges are malformed, and filling them would take quadratic time.
+			if (!row || mergedCells.has(row.cells.get(start.c))) break;
+			row.cells.set(start.c, cell);
+		}
 	}
 }
 
@@ -57,6 +62,6 @@ export async function collectSheetRows(
 			rowsByIndex.set(rowIndex, row);
 		}
 	});
-	for (const range of sheet['!merges'] ?? []) fillMergedCell(rowsByIndex, range);
+	fillMergedCells(rowsByIndex, sheet['!merges'] ?? []);
 	return Array.from(rowsByIndex.values());
 }

@@ -2,7 +2,7 @@ import { importPolls } from '../..';
 import { UNINTERRUPTED_TASK } from '../../../test/tasks';
 
 export function importFile(fileName, content, task = UNINTERRUPTED_TASK) {
-	const bytes = typeof content === 'string' ? strToU8(content) : content;
+	const bytes = typeof content === 'string' ? Buffer.from(content) : content;
 	return importPolls({ fileName, bytes: new Uint8Array(bytes) }, task);
 }
 
