@@ -32,11 +32,14 @@ test('acceptance 9: importing a CSV creates 3 drafts and reports the row with on
 	const invalidRow = page.getByRole('group', { name: 'Replace the front gate' });
 	await expect(invalidRow).toContainText('Needs at least 2 options.');
 	await tapButton(page, 'Create 3 drafts');
-	await expect(getButton(page, /^Edit: /)).toHaveText([
-		/Adopt the agenda/,
-		/Elect an auditor/,
-		/Date of the summer party/,
-	]);
+	const draftButtons = getButton(page, /^Edit: /);
+	await expect
+		.poll(() => draftButtons.evaluateAll((buttons) => buttons.map((button) => button.ariaLabel)))
+		.toEqual([
+			'Edit: Adopt the agenda',
+			'Edit: Elect an auditor',
+			'Edit: Date of the summer party',
+		]);
 });
 
 test('a member whose code is scanned gets the Admin tab and the full tally', async ({

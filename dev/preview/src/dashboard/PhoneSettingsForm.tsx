@@ -1,5 +1,6 @@
 import type { PermissionStatus } from '@hallvote/mobile/src/providers/PlatformServices';
 import type { ReactElement } from 'react';
+import { selectFile } from '../services/files';
 import { createLocation, type PhoneSettings, SIMULATED_VOTERS_ID } from '../settings/PhoneSettings';
 import { openSettingsStore } from '../settings/SettingsStore';
 
@@ -26,6 +27,18 @@ function setInRange(phoneId: string, otherId: string, isInRange: boolean): void 
 	settingsStore.updateSettings({ outOfRangeIds: isInRange ? ids : [...ids, otherId] });
 }
 
+/** For a QR code that no phone shows, such as a screenshot of a voter credential's slip. */
+async function pointCameraAtImage(phoneId: string): Promise<void> {
+	const file = await selectFile('image/*');
+	if (!file) return;
+	const reader = new FileReader();
+	reader.onload = () =>
+		openSettingsStore(phoneId).updateSettings({
+			cameraTarget: { imageUrl: String(reader.result) },
+		});
+	reader.readAsDataURL(file);
+}
+
 interface PhoneSettingsFormProps {
 	phoneId: string;
 	otherPhoneIds: string[];
@@ -34,9 +47,11 @@ interface PhoneSettingsFormProps {
 
 export function PhoneSettingsForm(props: PhoneSettingsFormProps): ReactElement {
 	const { phoneId, otherPhoneIds, settings } = props;
+	const { cameraTarget } = settings;
 	const cameraOptions = {
 		Nothing: null,
 		...Object.fromEntries(otherPhoneIds.map((id) => [`Phone ${id}`, { phoneId: id }])),
+		...(cameraTarget && 'imageUrl' in cameraTarget && { 'An image': cameraTarget }),
 	};
 
 	function renderSelect<Key extends keyof PhoneSettings>(
@@ -87,6 +102,10 @@ export function PhoneSettingsForm(props: PhoneSettingsFormProps): ReactElement {
 			{renderSelect('Bluetooth permission', 'bluetoothPermission', PERMISSION_OPTIONS)}
 			{renderSelect('Camera permission', 'cameraPermission', PERMISSION_OPTIONS)}
 			{renderSelect('Location permission', 'locationPermission', PERMISSION_OPTIONS)}
+			<div className="setting">
+				Scan an image file
+				<button onClick={() => pointCameraAtImage(phoneId)}>Choose…</button>
+			</div>
 		</div>
 	);
 }

@@ -60,10 +60,15 @@
 	overflow: clip;
 	border: 7px solid light-dark(#14181f, #39455a);
 	border-radius: calc(52px * var(--scale));
-	background: var(--surface);
+	background: var(--surface) url('./logo.svg') center / 64px no-repeat;
 	box-shadow: 0 12px 32px rgb(10 35 71 / 18%);
 
+	progress {
+		margin-top: 128px;
+	}
+
 	iframe {
+		color-scheme: normal;
 		position: absolute;
 		top: 0;
 		left: 0;
@@ -95,6 +100,11 @@
 		border-top: 1px solid var(--outline);
 	}
 
+	button {
+		height: 26px;
+		padding: 0 10px;
+	}
+
 	select {
 		border: 0;
 		background: var(--surface);
@@ -109,9 +119,4 @@
 	justify-content: end;
 	gap: 4px;
 	padding: 6px 0;
-
-	button {
-		height: 26px;
-		padding: 0 10px;
-	}
 }

@@ -14,7 +14,10 @@ import { SystemBars } from './SystemBars';
 const phoneId = new URLSearchParams(location.search).get('id');
 if (!phoneId) throw new Error('query parameter id is required, as in /phone?id=A');
 
+document.body.className = 'waiting-for-lock';
 await acquirePhoneLock(phoneId);
+document.body.className = '';
+
 const settingsStore = openSettingsStore(phoneId);
 serveScreenCaptures(phoneId);
 renderPage(

@@ -12,6 +12,23 @@ body,
 	flex-direction: column;
 }
 
+.waiting-for-lock::after {
+	content: 'This phone is running in another tab.';
+	position: fixed;
+	inset: 60% 0 auto;
+	color: gray;
+	font: 16px Inter;
+	text-align: center;
+	/* A free lock is granted well within this delay. */
+	animation: stay-hidden 1s step-start;
+}
+
+@keyframes stay-hidden {
+	to {
+		opacity: 0;
+	}
+}
+
 * {
 	scrollbar-width: none;
 }

@@ -1,17 +1,19 @@
-const LOCK_PREFIX = 'phone/';
+type ReleaseLock = () => void;
 
-/** Resolves once no other page runs this phone: two engines must never share one storage. */
-export function acquirePhoneLock(phoneId: string): Promise<void> {
+/**
+ * Waits until nothing else runs this phone: two engines must never share one storage. The browser
+ * also releases the lock when the page unloads.
+ */
+export function acquirePhoneLock(phoneId: string): Promise<ReleaseLock> {
 	return new Promise((resolve) => {
-		void navigator.locks.request(LOCK_PREFIX + phoneId, () => {
-			resolve();
-			// The browser releases the lock when the page unloads.
-			return new Promise(() => {});
-		});
+		void navigator.locks.request(
+			phoneId,
+			() => new Promise<void>((releaseLock) => resolve(releaseLock)),
+		);
 	});
 }
 
 export async function listRunningPhoneIds(): Promise<string[]> {
 	const { held = [] } = await navigator.locks.query();
-	return held.map(({ name = '' }) => name.slice(LOCK_PREFIX.length)).sort();
+	return held.flatMap(({ name }) => name ?? []).sort();
 }

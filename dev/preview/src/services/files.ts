@@ -4,7 +4,7 @@ import { showSystemDialog } from './systemDialog';
 
 const ICON_SIZE_PIXELS = 512;
 
-function selectFile(accept: string): Promise<File | undefined> {
+export function selectFile(accept: string): Promise<File | undefined> {
 	const input = Object.assign(document.createElement('input'), { type: 'file', accept });
 	return new Promise((resolve) => {
 		input.onchange = input.oncancel = () => resolve(input.files?.[0]);

@@ -1,6 +1,7 @@
 import type { DraftContent, PollView } from '@hallvote/engine';
 import waitUntil from 'p-wait-for';
 import { type HeadlessPhone, startHeadlessPhone } from '../headless/HeadlessPhone';
+import { acquirePhoneLock } from '../phone/phoneLock';
 import { openPhoneStorage } from '../services/storage';
 import { SettingsStore } from '../settings/SettingsStore';
 import { SAMPLE_GROUP_NAME, SAMPLE_POLLS } from './samplePolls';
@@ -66,10 +67,11 @@ async function holdMeeting(
 }
 
 /**
- * Adds a group in the middle of its meeting to the storage of `phoneIds`, which must not be
- * running. The first of them is the admin. Returns the invite link.
+ * Adds a group in the middle of its meeting to the storage of `phoneIds`, once their apps have
+ * stopped. The first of them is the admin. Returns the invite link.
  */
 export async function loadSampleMeeting(phoneIds: string[], voterCount: number): Promise<string> {
+	const lockReleases = await Promise.all(phoneIds.map(acquirePhoneLock));
 	const phones = await Promise.all(phoneIds.map(startStoredPhone));
 	const [admin, ...members] = phones;
 	if (!admin) throw new Error('phoneIds is empty');
@@ -77,5 +79,6 @@ export async function loadSampleMeeting(phoneIds: string[], voterCount: number):
 		return await holdMeeting(admin, members, voterCount);
 	} finally {
 		await Promise.all(phones.map((phone) => phone.stop()));
+		lockReleases.forEach((releaseLock) => releaseLock());
 	}
 }
