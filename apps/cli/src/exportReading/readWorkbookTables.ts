@@ -23,5 +23,5 @@ export async function readWorkbookTables(bytes: Uint8Array): Promise<StatedTable
 		const isTooLarge = error instanceof WorkbookTooLargeError;
 		throw new InputError(isTooLarge ? error.message : 'the file is not a readable Excel workbook');
 	});
-	return sheets.map((rows, sheetIndex) => rows.map((row) => convertRow(row, sheetIndex)));
+	return sheets.map(({ rows }, sheetIndex) => rows.map((row) => convertRow(row, sheetIndex)));
 }

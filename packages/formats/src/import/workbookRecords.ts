@@ -6,7 +6,7 @@ import { FileRejectedError } from './ImportResult';
 import { MAX_WORKBOOK_XML_BYTES } from './limits';
 import { findTable, readTableRecord } from './tableRecords';
 
-/** Reads the first sheet that has a header. */
+/** Reads the first visible sheet that has a header. */
 export async function readWorkbookRecords(
 	bytes: Uint8Array,
 	yieldControl: YieldControl,
@@ -15,7 +15,7 @@ export async function readWorkbookRecords(
 		const isTooLarge = error instanceof WorkbookTooLargeError;
 		throw new FileRejectedError(isTooLarge ? 'file_too_large' : 'unreadable_file');
 	});
-	for (const rows of sheets) {
+	for (const { rows } of sheets.filter(({ isHidden }) => !isHidden)) {
 		const table = await findTable(rows, yieldControl);
 		if (table) return table.dataRows.map((row) => readTableRecord(table, row));
 	}

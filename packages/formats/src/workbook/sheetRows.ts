@@ -20,10 +20,11 @@ export interface SheetRow {
 
 function readCell(cell: CellObject): SheetCell {
 	const isFormula = cell.f !== undefined;
+	const hasValue = cell.t !== 'z' && cell.v !== undefined;
 	return {
 		text: cell.w ?? String(cell.v ?? ''),
 		isFormula,
-		isError: cell.t === 'e' || (isFormula && cell.v === undefined),
+		isError: cell.t === 'e' || (isFormula && !hasValue),
 	};
 }
 

@@ -47,6 +47,22 @@ it.each([
 	expect((await importMajorityCell(cell)).errors).toEqual([{ code: 'cellError' }]);
 });
 
+it('reports a formula whose saved result is empty', async () => {
+	const workbook = replaceSheetXml(AGENDA, '</row></sheetData>', '<c r="C2"><f>A9</f><v/></c>$&');
+
+	expect((await importWorkbook(workbook)).rows[0].errors).toEqual([{ code: 'cellError' }]);
+});
+
+it('skips a hidden sheet', async () => {
+	const workbook = utils.book_new(utils.aoa_to_sheet([HEADER, ['Last year', 'Yes|No']]));
+	utils.book_append_sheet(workbook, utils.aoa_to_sheet([HEADER, ['This year', 'Yes|No']]));
+	utils.book_set_sheet_visibility(workbook, 0, utils.consts.SHEET_HIDDEN);
+
+	const result = await importWorkbook(write(workbook, { type: 'array' }));
+
+	expect(listValidTitles(result)).toEqual(['This year']);
+});
+
 it('applies a merged cell to each row that it spans', async () => {
 	const workbook = createWorkbook([HEADER, ['One', 'a|b', '2/3'], ['Two', 'a|b']], {
 		'!merges': [{ s: { r: 1, c: 2 }, e: { r: 2, c: 2 } }],
@@ -65,6 +81,7 @@ it('rejects a sheet with one row more than the limit', async () => {
 
 it.each([
 	['its dimension', /<dimension ref="[^"]*"/, `<dimension ref="${WHOLE_SHEET_RANGE}"`],
+	['a merged cell', '</sheetData>', '$&<mergeCells><mergeCell ref="A2:XFD1048576"/></mergeCells>'],
 	[
 		'a hyperlink',
 		'</sheetData>',
