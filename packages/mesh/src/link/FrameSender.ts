@@ -1,4 +1,4 @@
-import type { OutboundMessage, SendStatus } from '../transport/MeshTransport';
+import type { SendStatus } from '../transport/MeshTransport';
 import {
 	encodeFrameHeader,
 	FRAME_HEADER_BYTES,

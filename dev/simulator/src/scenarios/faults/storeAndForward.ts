@@ -1,3 +1,4 @@
+import { CASTING_PERIOD_MS } from '../../harness/hall';
 import type { Scenario } from '../../harness/Scenario';
 import { countStoredVotes, overrideOptions, REMOTE_POSITION, waitForPoll } from '../support/phones';
 import { createScriptedScenario, sleep, waitUntil } from '../support/script';
@@ -19,6 +20,8 @@ export function createStoreAndForwardScenario(): Scenario {
 			const countUndeliveredVotes = async (): Promise<number> =>
 				voters.length - (await countStoredVotes(simulation, simulation.admin, voters));
 
+			// By then a large group has stopped gossiping votes, which is the harder case.
+			await sleep(simulation, CASTING_PERIOD_MS);
 			await waitForPoll(simulation, voters);
 			for (const { adapter } of voters) adapter.moveTo(REMOTE_POSITION);
 			await sleep(simulation, DELAY_BEFORE_VOTING_MS);
