@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
-import { join } from 'node:path';
-import { HERMES_BINARY_DIRECTORY, resolvePackagePath } from '../paths';
+import { join, relative } from 'node:path';
+import { HERMES_BINARY_DIRECTORY, REPOSITORY_DIRECTORY, resolvePackagePath } from '../paths';
 import { runCommand } from '../runCommand';
 import { isDevelopmentModule } from './developmentModules';
 import { runReactNativeScript } from './runReactNativeScript';
@@ -22,7 +22,9 @@ export async function checkReleaseBundle(
 	]);
 
 	const sourceMap: { sources: string[] } = JSON.parse(await readFile(`${bundleFile}.map`, 'utf8'));
-	const developmentModules = sourceMap.sources.filter(isDevelopmentModule);
+	const developmentModules = sourceMap.sources
+		.map((source) => relative(REPOSITORY_DIRECTORY, source))
+		.filter(isDevelopmentModule);
 	if (developmentModules.length > 0) {
 		throw new Error(`The ${platform} bundle contains ${developmentModules.join(', ')}`);
 	}
