@@ -32,7 +32,7 @@ export interface PollMetrics {
 
 /** The size of a routed vote on a link. */
 function getWireByteCount({ envelope }: VerifiedEvent<'vote'>): number {
-	const header = { kind: 'routedVote', routeId: MAX_ROUTE_ID, hopCount: 1 } as const;
+	const header = { kind: 'routedVote', routeId: MAX_ROUTE_ID, hopCount: 1, backlog: 0 } as const;
 	return MESSAGE_HEADER_BYTES + encodeMeshMessage({ ...header, body: envelope.body }).length;
 }
 

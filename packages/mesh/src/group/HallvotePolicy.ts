@@ -7,6 +7,7 @@ import { SeenEvents } from '../gossip/SeenEvents';
 import { AdminTunnel } from '../routing/AdminTunnel';
 import { BeaconSender } from '../routing/BeaconSender';
 import { RouteTable } from '../routing/RouteTable';
+import { UnroutedVoteTracker } from '../routing/UnroutedVoteTracker';
 import { VoteRouter } from '../routing/VoteRouter';
 import type { ForwardingPolicy } from './ForwardingPolicy';
 import type { GroupContext } from './GroupContext';
@@ -20,6 +21,7 @@ export class HallvotePolicy implements ForwardingPolicy {
 	private readonly gossip: Gossip;
 	private readonly ownVoteGossip: OwnVoteGossip;
 	private readonly beaconSender: BeaconSender;
+	private readonly unroutedVotes: UnroutedVoteTracker;
 	private readonly voteRouter: VoteRouter;
 	private readonly adminTunnel: AdminTunnel;
 
@@ -31,7 +33,8 @@ export class HallvotePolicy implements ForwardingPolicy {
 		this.gossip = new Gossip(context, this.routes, this.digests);
 		this.ownVoteGossip = new OwnVoteGossip(context);
 		this.beaconSender = new BeaconSender(context, this.routes);
-		this.voteRouter = new VoteRouter(context, this.routes, this.beaconSender);
+		this.unroutedVotes = new UnroutedVoteTracker(context, this.routes);
+		this.voteRouter = new VoteRouter(context, this.routes, this.beaconSender, this.unroutedVotes);
 		this.adminTunnel = new AdminTunnel(context, this.routes, rangeIndex);
 	}
 
@@ -58,7 +61,7 @@ export class HallvotePolicy implements ForwardingPolicy {
 			case 'routedVote':
 				return this.handleRoutedVote(peerId, message);
 			case 'receipt':
-				return this.handleReceipt(message);
+				return this.handleReceipt(peerId, message);
 			case 'tunnel':
 				return this.adminTunnel.handleMessage(message);
 		}
@@ -72,6 +75,7 @@ export class HallvotePolicy implements ForwardingPolicy {
 	publishOwnVote(vote: VerifiedEvent<'vote'>): void {
 		this.seenEvents.addEvent(vote);
 		this.ownVoteGossip.broadcastVote(vote);
+		this.unroutedVotes.recordOwnVote(vote);
 		this.voteRouter.sendDueVotes();
 	}
 
@@ -111,11 +115,11 @@ export class HallvotePolicy implements ForwardingPolicy {
 	}
 
 	/** Bypasses the seen set, because the answer to a retry can equal the earlier receipt. */
-	private async handleReceipt({ body }: MeshMessage<'receipt'>): Promise<void> {
+	private async handleReceipt(peerId: string, { body }: MeshMessage<'receipt'>): Promise<void> {
 		const { eventStore } = this.context.group;
 		const result = await eventStore.receiveEnvelope({ type: 'vote.receipt', body });
 		if ('event' in result && result.event.type === 'vote.receipt') {
-			this.voteRouter.returnReceipt(result.event);
+			this.voteRouter.returnReceipt(result.event, peerId);
 		}
 	}
 
@@ -135,7 +139,7 @@ export class HallvotePolicy implements ForwardingPolicy {
 	): Promise<void> {
 		this.gossip.forwardEvent(event, hopCount, sourcePeerId);
 		this.beaconSender.handleEvent(event);
-		if (event.type === 'vote.receipt') this.voteRouter.returnReceipt(event);
-		if (event.type === 'vote') await this.voteRouter.persistIfUnroutable(event);
+		if (event.type === 'vote.receipt') this.unroutedVotes.removeConfirmedVotes(event);
+		if (event.type === 'vote') await this.unroutedVotes.recordVote(event);
 	}
 }

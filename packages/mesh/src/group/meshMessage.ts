@@ -29,7 +29,8 @@ interface MessageContents {
 	digest: { isReply: boolean; ranges: RangeFingerprint[] };
 	request: { queries: RangeQuery[] };
 	beacon: { body: Uint8Array };
-	routedVote: { routeId: number; hopCount: number; body: Uint8Array };
+	/** `backlog` is the length of the sender's queue, in units of `BACKLOG_UNIT_VOTE_COUNT`. */
+	routedVote: { routeId: number; hopCount: number; backlog: number; body: Uint8Array };
 	receipt: { body: Uint8Array };
 	/** Carries an encoded `event`, `digest` or `request` from one admin to another. */
 	tunnel: { routeId: number; returnRouteId: number; hopCount: number; payload: Uint8Array };
@@ -77,7 +78,7 @@ function toFields(message: MeshMessage): unknown[] {
 		case 'receipt':
 			return [message.body];
 		case 'routedVote':
-			return [message.routeId, message.hopCount, message.body];
+			return [message.routeId, message.hopCount, message.backlog, message.body];
 		case 'tunnel':
 			return [message.routeId, message.returnRouteId, message.hopCount, message.payload];
 	}
@@ -126,11 +127,10 @@ const SCHEMAS: { [Kind in MessageKind]: Schema<MessageContents[Kind]> } = {
 		([queries]) => ({ queries }),
 	),
 	beacon: createTupleSchema([bytes], ([body]) => ({ body })),
-	routedVote: createTupleSchema([integer, integer, bytes], ([routeId, hopCount, body]) => ({
-		routeId,
-		hopCount,
-		body,
-	})),
+	routedVote: createTupleSchema(
+		[integer, integer, integer, bytes],
+		([routeId, hopCount, backlog, body]) => ({ routeId, hopCount, backlog, body }),
+	),
 	receipt: createTupleSchema([bytes], ([body]) => ({ body })),
 	tunnel: createTupleSchema(
 		[integer, integer, integer, bytes],

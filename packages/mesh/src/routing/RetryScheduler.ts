@@ -31,11 +31,13 @@ export class RetryScheduler {
 		this.cancelTimer?.();
 		if (!this.route.isActive()) return;
 
-		const votes = [
-			...group.ownVotes.listUnconfirmedVotes(this.route.beacon.authorKey),
-			...group.unroutedVotes.listVotes(),
-		];
-		this.retriesByVoteId = new Map(votes.map((vote) => [vote.id, this.sendVoteIfDue(vote)]));
+		const ownVotes = group.ownVotes.listUnconfirmedVotes(this.route.beacon.authorKey);
+		for (const vote of ownVotes) {
+			if (!this.retriesByVoteId.has(vote.id)) this.queue.addVote(vote, 0);
+		}
+		// The first attempt at an unrouted vote is left to its author, who is usually still present.
+		const votes = [...ownVotes, ...group.unroutedVotes.listVotes()];
+		this.retriesByVoteId = new Map(votes.map((vote) => [vote.id, this.retryIfDue(vote)]));
 
 		if (votes.length === 0 || this.route.isCongested()) return;
 		const dueTimeMs = Array.from(this.retriesByVoteId.values()).reduce(
@@ -46,15 +48,13 @@ export class RetryScheduler {
 		this.cancelTimer = scheduler.setTimer(delayMs, () => this.sendDueVotes());
 	}
 
-	private sendVoteIfDue(vote: VerifiedEvent<'vote'>): Retry {
+	private retryIfDue(vote: VerifiedEvent<'vote'>): Retry {
 		const { clock, random } = this.context;
 		const timeMs = clock.getMonotonicTimeMs();
 		const retry = this.retriesByVoteId.get(vote.id);
 		if (retry && (retry.dueTimeMs > timeMs || this.route.isCongested())) return retry;
 
 		if (retry) this.sendThroughRandomPeer(vote);
-		else this.queue.addVote(vote, 0);
-
 		const attemptCount = retry?.attemptCount ?? 0;
 		const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** attemptCount, MAX_RETRY_DELAY_MS);
 		return { attemptCount: attemptCount + 1, dueTimeMs: timeMs + addJitter(delayMs, random) };
@@ -67,7 +67,7 @@ export class RetryScheduler {
 		if (peerId === undefined) return;
 		peers.sendMessage(
 			peerId,
-			{ kind: 'routedVote', routeId: this.route.id, hopCount: 1, body: envelope.body },
+			{ kind: 'routedVote', routeId: this.route.id, hopCount: 1, backlog: 0, body: envelope.body },
 			{ priority: 'routedVote' },
 		);
 	}

@@ -10,6 +10,9 @@ const AWAITED_RECEIPT_BOUNDS = { maxEntryCount: MAX_QUEUED_VOTE_COUNT, maxAgeMs:
 /** Enough to keep a link busy. The rest stay here, so that they follow a change of upstream. */
 export const MAX_IN_FLIGHT_VOTE_COUNT = 32;
 
+/** Keeps the backlog field of a routed vote to one byte. */
+const BACKLOG_UNIT_VOTE_COUNT = 64;
+
 interface RoutedVote {
 	body: Uint8Array;
 	hopCount: number;
@@ -91,6 +94,7 @@ export class UpstreamQueue {
 					kind: 'routedVote',
 					routeId: this.route.id,
 					hopCount: vote.hopCount + 1,
+					backlog: Math.floor(this.queuedVotes.size / BACKLOG_UNIT_VOTE_COUNT),
 					body: vote.body,
 				},
 				{ priority: 'routedVote', onStatus: (status) => this.handleSendStatus(status) },

@@ -2,10 +2,12 @@ import { getVoteIdPrefix, type VerifiedEvent } from '@hallvote/protocol';
 import type { GroupContext } from '../group/GroupContext';
 import type { MeshMessage } from '../group/meshMessage';
 import type { BeaconSender } from './BeaconSender';
+import { LinkPacer } from './LinkPacer';
 import { ReceiptBatcher } from './ReceiptBatcher';
 import { RetryScheduler } from './RetryScheduler';
 import { getRouteId, MAX_ROUTED_HOP_COUNT, type Route } from './Route';
 import type { RouteTable } from './RouteTable';
+import type { UnroutedVoteTracker } from './UnroutedVoteTracker';
 import { UpstreamQueue } from './UpstreamQueue';
 
 interface RouteSender {
@@ -17,13 +19,16 @@ interface RouteSender {
 export class VoteRouter {
 	private readonly sendersByRouteId = new Map<number, RouteSender>();
 	private readonly receiptBatcher: ReceiptBatcher;
+	private readonly linkPacer: LinkPacer;
 
 	constructor(
 		private readonly context: GroupContext,
 		private readonly routes: RouteTable,
 		private readonly beaconSender: BeaconSender,
+		private readonly unroutedVotes: UnroutedVoteTracker,
 	) {
 		this.receiptBatcher = new ReceiptBatcher(context);
+		this.linkPacer = new LinkPacer(context.clock);
 	}
 
 	/** Sends what was waiting for a beacon from this route's admin. */
@@ -39,36 +44,30 @@ export class VoteRouter {
 
 	async routeVote(
 		vote: VerifiedEvent<'vote'>,
-		{ routeId, hopCount }: MeshMessage<'routedVote'>,
+		{ routeId, hopCount, backlog }: MeshMessage<'routedVote'>,
 		inboundPeerId: string,
 	): Promise<void> {
 		if (this.routes.getRoute(routeId)?.isLocal()) {
 			this.receiptBatcher.addVote(vote, inboundPeerId);
 			this.beaconSender.recordVoteArrival();
+			await this.linkPacer.delayAcknowledgement(inboundPeerId, backlog);
 		} else if (hopCount < MAX_ROUTED_HOP_COUNT) {
 			this.sendersByRouteId.get(routeId)?.queue.addVote(vote, hopCount, inboundPeerId);
-			await this.persistIfUnroutable(vote);
+			await this.unroutedVotes.recordVote(vote);
 		}
 	}
 
-	/** With no admin in reach, this phone takes over the vote, because its author may leave. */
-	async persistIfUnroutable(vote: VerifiedEvent<'vote'>): Promise<void> {
-		if (this.routes.listRoutes().some((route) => route.reachesAdmin())) return;
-		await this.context.group.unroutedVotes.addVote(vote);
-	}
-
-	returnReceipt({ authorKey, envelope, payload }: VerifiedEvent<'vote.receipt'>): void {
-		const { group, peers } = this.context;
-		const idPrefixes = Object.values(payload).flat();
-		const queue = this.sendersByRouteId.get(getRouteId(authorKey))?.queue;
-		const message = { kind: 'receipt', body: envelope.body } as const;
-		peers.multicastMessage(queue?.removeVotes(idPrefixes) ?? [], message, { priority: 'receipt' });
-
-		const confirmedIds = group.unroutedVotes
-			.listVotes()
-			.map(({ id }) => id)
-			.filter((id) => idPrefixes.includes(getVoteIdPrefix(id)));
-		if (confirmedIds.length > 0) group.unroutedVotes.removeVotes(confirmedIds);
+	returnReceipt(receipt: VerifiedEvent<'vote.receipt'>, sourcePeerId: string): void {
+		const { peers } = this.context;
+		const queue = this.sendersByRouteId.get(getRouteId(receipt.authorKey))?.queue;
+		const inboundPeerIds = queue?.removeVotes(Object.values(receipt.payload).flat()) ?? [];
+		const message = { kind: 'receipt', body: receipt.envelope.body } as const;
+		// The neighbours hold an unrouted vote too, and each would otherwise route its own copy.
+		if (this.unroutedVotes.removeConfirmedVotes(receipt)) {
+			peers.broadcastMessage(message, { priority: 'receipt' }, sourcePeerId);
+		} else {
+			peers.multicastMessage(inboundPeerIds, message, { priority: 'receipt' });
+		}
 	}
 
 	private addSender(route: Route): RouteSender {

@@ -16,7 +16,7 @@ const MESSAGES: MeshMessage[] = [
 	{ kind: 'digest', isReply: true, ranges: [range] },
 	{ kind: 'request', queries: [query, { ...query, heldIdPrefixes: null }] },
 	{ kind: 'beacon', body },
-	{ kind: 'routedVote', routeId: 0xffffffff, hopCount: 1, body },
+	{ kind: 'routedVote', routeId: 0xffffffff, hopCount: 1, backlog: 2, body },
 	{ kind: 'receipt', body },
 	{ kind: 'tunnel', routeId: 1, returnRouteId: 2, hopCount: 3, payload: body },
 ];
@@ -39,7 +39,7 @@ it.each(MESSAGES)('decodes an encoded $kind', (message) => {
 	expect(decodeMeshMessage(encodeMeshMessage(message))).toEqual(message);
 });
 
-it('encodes a routed option vote in 181 bytes', () => {
+it('encodes a routed option vote in 182 bytes', () => {
 	const { testGroup, poll } = new TestMesh();
 	const { body } = testGroup.createVote(poll.pollId, { seq: 1_800_000_000 }).envelope;
 
@@ -47,10 +47,11 @@ it('encodes a routed option vote in 181 bytes', () => {
 		kind: 'routedVote',
 		routeId: 0xffffffff,
 		hopCount: 99,
+		backlog: 127,
 		body,
 	});
 
-	expect(payload).toHaveLength(181);
+	expect(payload).toHaveLength(182);
 });
 
 it.each([

@@ -102,7 +102,13 @@ describe('forwarding', () => {
 		const vote = network.createVote();
 		const routeId = getRouteId(admin.group.adminKeyPair.publicKey);
 
-		voter.injectMessage({ kind: 'routedVote', routeId, hopCount, body: vote.envelope.body });
+		voter.injectMessage({
+			kind: 'routedVote',
+			routeId,
+			hopCount,
+			backlog: 0,
+			body: vote.envelope.body,
+		});
 		await network.deliverMessages();
 
 		expect(admin.hasEvent(vote)).toBe(isForwarded);
@@ -179,6 +185,14 @@ describe('a vote that is stored with no upstream', () => {
 
 	it('enters the persistent queue', () => {
 		expect(forwarder.group.unroutedVotes.listVotes()).toMatchObject([{ id: vote.id }]);
+	});
+
+	it('leaves the queue without being routed again when its author gets the receipt', async () => {
+		await network.connectPhones(admin, voter);
+		await network.clock.advanceTime(2 * INITIAL_RETRY_DELAY_MS);
+
+		expect(forwarder.listSentMessages('routedVote')).toEqual([]);
+		expect(forwarder.group.unroutedVotes.listVotes()).toEqual([]);
 	});
 
 	it('is routed after its author has left, and then leaves the queue', async () => {
