@@ -1,7 +1,7 @@
 import type { VerifiedEvent } from '@hallvote/protocol';
 import type { CancelTimer } from '../environment';
 import type { GroupContext } from '../group/GroupContext';
-import { addJitter, selectRandomItem } from '../topology/random';
+import { addJitter } from '../topology/random';
 import type { Route } from './Route';
 import type { UpstreamQueue } from './UpstreamQueue';
 
@@ -54,21 +54,9 @@ export class RetryScheduler {
 		const retry = this.retriesByVoteId.get(vote.id);
 		if (retry && (retry.dueTimeMs > timeMs || this.route.isCongested())) return retry;
 
-		if (retry) this.sendThroughRandomPeer(vote);
+		if (retry) this.queue.addVote(vote, 0);
 		const attemptCount = retry?.attemptCount ?? 0;
 		const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** attemptCount, MAX_RETRY_DELAY_MS);
 		return { attemptCount: attemptCount + 1, dueTimeMs: timeMs + addJitter(delayMs, random) };
-	}
-
-	/** The upstream may be a phone that forwards beacons and drops votes. */
-	private sendThroughRandomPeer({ envelope }: VerifiedEvent<'vote'>): void {
-		const { peers, random } = this.context;
-		const peerId = selectRandomItem(Array.from(peers.peerIds), random);
-		if (peerId === undefined) return;
-		peers.sendMessage(
-			peerId,
-			{ kind: 'routedVote', routeId: this.route.id, hopCount: 1, backlog: 0, body: envelope.body },
-			{ priority: 'routedVote' },
-		);
 	}
 }

@@ -1,6 +1,8 @@
 import { getVoteIdPrefix, type Hex, type VerifiedEvent } from '@hallvote/protocol';
 import { BoundedMap } from '../BoundedMap';
 import type { GroupContext } from '../group/GroupContext';
+import type { SendOptions } from '../group/GroupPeers';
+import { selectRandomItem } from '../topology/random';
 import type { SendStatus } from '../transport/MeshTransport';
 import type { Route } from './Route';
 
@@ -10,6 +12,9 @@ const AWAITED_RECEIPT_BOUNDS = { maxEntryCount: MAX_QUEUED_VOTE_COUNT, maxAgeMs:
 /** Enough to keep a link busy. The rest stay here, so that they follow a change of upstream. */
 export const MAX_IN_FLIGHT_VOTE_COUNT = 32;
 
+/** A copy that arrives sooner than this after the first is no retry. */
+const RECEIPT_TIMEOUT_MS = 5_000;
+
 /** Keeps the backlog field of a routed vote to one byte. */
 const BACKLOG_UNIT_VOTE_COUNT = 64;
 
@@ -18,7 +23,9 @@ interface RoutedVote {
 	hopCount: number;
 	/** The links on which the receipt returns. */
 	inboundPeerIds: string[];
+	/** Both are set when the vote is sent upstream. */
 	outboundPeerId?: string;
+	sendTimeMs?: number;
 }
 
 /** Sends votes toward one admin in order, and remembers each until its receipt passes. */
@@ -47,6 +54,9 @@ export class UpstreamQueue {
 			(peerId) => peerId === inboundPeerId || vote.inboundPeerIds.includes(peerId),
 		);
 		this.votesByIdPrefix.set(idPrefix, vote);
+
+		const detourPeerId = this.selectDetour(vote, inboundPeerId);
+		if (detourPeerId) return this.sendVote(detourPeerId, vote);
 		this.enqueueVote(vote);
 		this.sendQueuedVotes();
 	}
@@ -76,6 +86,20 @@ export class UpstreamQueue {
 		this.sendQueuedVotes();
 	}
 
+	/**
+	 * A retry of a vote that this phone has already sent to the same upstream goes to a random
+	 * neighbour, because a phone on that path may drop votes. Each retry so explores a new path.
+	 */
+	private selectDetour(vote: RoutedVote, inboundPeerId?: string): string | undefined {
+		const { clock, peers, random } = this.context;
+		const isUnanswered =
+			vote.outboundPeerId === this.route.getUpstreamPeerId() &&
+			clock.getMonotonicTimeMs() - (vote.sendTimeMs ?? Infinity) >= RECEIPT_TIMEOUT_MS;
+		if (!isUnanswered) return undefined;
+		const peerIds = Array.from(peers.peerIds).filter((peerId) => peerId !== inboundPeerId);
+		return selectRandomItem(peerIds, random);
+	}
+
 	private enqueueVote(vote: RoutedVote): void {
 		if (this.queuedVotes.size < MAX_QUEUED_VOTE_COUNT) this.queuedVotes.add(vote);
 	}
@@ -88,18 +112,16 @@ export class UpstreamQueue {
 			this.queuedVotes.delete(vote);
 			this.inFlightCount++;
 			vote.outboundPeerId = peerId;
-			this.context.peers.sendMessage(
-				peerId,
-				{
-					kind: 'routedVote',
-					routeId: this.route.id,
-					hopCount: vote.hopCount + 1,
-					backlog: Math.floor(this.queuedVotes.size / BACKLOG_UNIT_VOTE_COUNT),
-					body: vote.body,
-				},
-				{ priority: 'routedVote', onStatus: (status) => this.handleSendStatus(status) },
-			);
+			vote.sendTimeMs = this.context.clock.getMonotonicTimeMs();
+			this.sendVote(peerId, vote, (status) => this.handleSendStatus(status));
 		}
+	}
+
+	private sendVote(peerId: string, vote: RoutedVote, onStatus?: SendOptions['onStatus']): void {
+		const backlog = Math.floor(this.queuedVotes.size / BACKLOG_UNIT_VOTE_COUNT);
+		const header = { routeId: this.route.id, hopCount: vote.hopCount + 1, backlog };
+		const message = { kind: 'routedVote', ...header, body: vote.body } as const;
+		this.context.peers.sendMessage(peerId, message, { priority: 'routedVote', onStatus });
 	}
 
 	private handleSendStatus(status: SendStatus): void {

@@ -132,8 +132,10 @@ describe('repair', () => {
 		expect(retrySeconds).toEqual([10, 30, 70, 150, 230]);
 	});
 
-	it('gets around an upstream that drops votes', async () => {
-		await network.connectPhones(admin, forwarder, voter, network.addPhone(), admin);
+	it('gets around a phone that drops votes two hops upstream', async () => {
+		const junction = network.addPhone();
+		await network.connectPhones(admin, forwarder, junction, voter);
+		await network.connectPhones(junction, ...network.addPhones(2), admin);
 		forwarder.loseMessages('routedVote');
 
 		for (let index = 0; index < 5; index++) voter.castVote();
