@@ -1,9 +1,8 @@
 import { startBundledPreviewServer } from '@hallvote/launcher/previewServer';
-import { startRelayServer } from '@hallvote/launcher/relayServer';
+import { startTemporaryRelayServer } from '@hallvote/launcher/relayServer';
 import type { Service } from '@hallvote/launcher/Service';
 import { formatLoopbackUrl } from '@hallvote/launcher/settings';
 import getPort from 'get-port';
-import { createTemporaryDatabase } from './database';
 
 /**
  * Starts a preview and the real relay on a temporary database. With PREVIEW_URL set, it starts
@@ -13,25 +12,22 @@ export default async function startServers() {
 	if (process.env.PREVIEW_URL) return undefined;
 	const previewPort = Number(process.env.PREVIEW_PORT) || (await getPort());
 	const relayPort = Number(process.env.RELAY_PORT) || (await getPort());
-	const database = await createTemporaryDatabase();
 	const services: Service[] = [];
 
 	async function stopServers() {
 		await Promise.all(services.map((service) => service.stop()));
-		await database.drop();
 	}
 
 	try {
 		services.push(await startBundledPreviewServer({ port: previewPort, relayPort }));
-		services.push(
-			await startRelayServer({ databaseUrl: database.url, port: relayPort, previewPort }),
-		);
+		const relay = await startTemporaryRelayServer({ port: relayPort, previewPort });
+		services.push(relay);
+		// The test workers inherit these.
+		process.env.PREVIEW_URL = formatLoopbackUrl(previewPort);
+		process.env.DATABASE_URL = relay.databaseUrl;
 	} catch (error) {
 		await stopServers();
 		throw error;
 	}
-	// The test workers inherit these.
-	process.env.PREVIEW_URL = formatLoopbackUrl(previewPort);
-	process.env.DATABASE_URL = database.url;
 	return stopServers;
 }

@@ -1,6 +1,6 @@
+import { queryDatabase } from '@hallvote/launcher/database';
 import { DATABASE_URL } from '@hallvote/launcher/settings';
 import { expect } from '@playwright/test';
-import { queryDatabase } from './database';
 
 interface StoredEvent {
 	type: string;

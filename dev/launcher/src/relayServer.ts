@@ -1,5 +1,6 @@
 import { execa } from 'execa';
 import { existsSync } from 'node:fs';
+import { createTemporaryDatabase } from './database';
 import { resolveRepositoryPath } from './paths';
 import { startServerProcess } from './serverProcess';
 import { type Service, StartupError } from './Service';
@@ -58,6 +59,26 @@ export async function startRelayServer(options: RelayServerOptions): Promise<Ser
 		port,
 		readinessPath: '/health',
 	});
+}
+
+/** Starts the Python server on a new database, which `stop` drops. */
+export async function startTemporaryRelayServer(
+	options: Omit<RelayServerOptions, 'databaseUrl'>,
+): Promise<Service & { databaseUrl: string }> {
+	const database = await createTemporaryDatabase();
+	try {
+		const server = await startRelayServer({ ...options, databaseUrl: database.url });
+		return {
+			databaseUrl: database.url,
+			async stop() {
+				await server.stop();
+				await database.drop();
+			},
+		};
+	} catch (error) {
+		await database.drop();
+		throw error;
+	}
 }
 
 export async function createDevelopmentOperator(databaseUrl: string): Promise<void> {

@@ -1,0 +1,3 @@
+export * from './FakeRelay';
+export * from './InProcessRelayNetwork';
+export * from './startFakeRelay';
