@@ -49,7 +49,7 @@ export class SyncProgress {
 	readonly settledIdsByLogId = new Map<string, Set<string>>();
 	/** This phone's votes that the relay has stored or refused since the app started. */
 	readonly settledOwnVoteIds = new Set<string>();
-	/** Other people's votes that this phone has uploaded. Each value equals its key. */
+	/** Other people's votes that this phone uploaded or found on the relay. Each value equals its key. */
 	readonly bridgedVoteIds: BoundedMap<string, string>;
 	private isObsolete = false;
 

@@ -91,7 +91,7 @@ export class EventFeed<Type extends WireEventType> {
 		});
 	}
 
-	/** The pending set is bounded, so pages that added to it are downloaded again when it can shrink. */
+	/** The pending set evicts events, so their pages are downloaded again after a new dependency. */
 	private async replayPages(): Promise<void> {
 		const { cursor, countDependencies } = this.options;
 		const range = cursor.replayRange;

@@ -3,7 +3,7 @@ import type { GroupSession } from '../../group/GroupSession';
 import { decodeEnvelope, type WireEventType } from '../transport/wireFormat';
 
 interface ReceivedEvents<Type extends WireEventType> {
-	/** Both new events and duplicates. */
+	/** Each event once, whether it was new or already stored. */
 	validEvents: VerifiedEvent<Type>[];
 	hasPendingEvents: boolean;
 }
@@ -22,8 +22,9 @@ export async function receiveEvents<Type extends WireEventType>(
 	}
 	const results = await receiver.receiveEnvelopes(envelopes, 'relay');
 	const validEvents = results.flatMap((result) => ('event' in result ? [result.event] : []));
+	const eventsById = new Map(validEvents.map((event) => [event.id, event]));
 	return {
-		validEvents: validEvents as VerifiedEvent<Type>[],
+		validEvents: [...eventsById.values()] as VerifiedEvent<Type>[],
 		hasPendingEvents: results.some(({ status }) => status === 'pending'),
 	};
 }

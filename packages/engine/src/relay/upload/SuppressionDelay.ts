@@ -3,7 +3,7 @@ import type { ConnectionContext } from '../ConnectionContext';
 
 /** Lets the author's own upload arrive first. */
 const MIN_SUPPRESSION_DELAY_MS = 1_000;
-export const MAX_SUPPRESSION_DELAY_MS = 10_000;
+const MAX_SUPPRESSION_DELAY_MS = 10_000;
 const MAX_EXPECTED_PHONE_COUNT = 20_000;
 /** Events that fall due within this interval share a request. */
 const MIN_TIMER_DELAY_MS = 250;

@@ -1,5 +1,6 @@
 import type { ConnectionContext } from '../ConnectionContext';
 import { encodeEnvelope } from '../transport/wireFormat';
+import { RelayVoteSample } from './RelayVoteSample';
 import type { SuppressionDelay } from './SuppressionDelay';
 import type { UploadQueue } from './UploadQueue';
 
@@ -30,17 +31,22 @@ export function createOwnVoteQueue({ progress, session }: ConnectionContext): Up
 
 /** Other people's votes that have no route to an admin. A receipt removes one from the queue. */
 export function createBridgedVoteQueue(
-	{ progress, session }: ConnectionContext,
+	connection: ConnectionContext,
 	delay: SuppressionDelay,
 ): UploadQueue {
-	const { bridgedVoteIds } = progress;
+	const { bridgedVoteIds } = connection.progress;
+	const { unroutedVotes } = connection.session;
+	const relayVotes = new RelayVoteSample(connection);
 	return {
 		async peekBatch() {
-			const votes = session.unroutedVotes.listVotes().filter(({ id }) => !bridgedVoteIds.get(id));
+			const votes = unroutedVotes.listVotes().filter(({ id }) => !bridgedVoteIds.get(id));
 			const dueIds = new Set(delay.selectDueIds(votes.map(({ id }) => id)));
 			if (dueIds.size === 0) return undefined;
+			await relayVotes.downloadNewVotes();
 			return {
-				events: votes.filter(({ id }) => dueIds.has(id)).map(encodeEnvelope),
+				events: votes
+					.filter(({ id, envelope }) => dueIds.has(id) && !relayVotes.hasEnvelope(envelope))
+					.map(encodeEnvelope),
 				async dequeueEvents() {
 					for (const id of dueIds) bridgedVoteIds.set(id, id);
 				},
