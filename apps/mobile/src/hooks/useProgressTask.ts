@@ -8,7 +8,7 @@ type Task = Required<TaskControl>;
 export interface ProgressTask {
 	/** Null while no task is running. */
 	percent: number | null;
-	/** Resolves to undefined if the component was unmounted before `work` finished. */
+	/** Unmounting the component cancels `work`, and the result is then undefined. */
 	runTask<Result>(work: (task: Task) => Promise<Result>): Promise<Result | undefined>;
 }
 
@@ -30,16 +30,27 @@ export function useProgressTask(): ProgressTask {
 		};
 	}, []);
 
+	function createTask(): Task {
+		const yieldControl = createYieldControl(clock);
+		return {
+			yieldControl: async () => {
+				if (!isMounted.current) throw new Error('Task cancelled: its component was unmounted');
+				await yieldControl();
+			},
+			onProgress: (fraction) => setPercent(Math.floor(100 * fraction)),
+		};
+	}
+
 	return {
 		percent,
 		runTask: async (work) => {
 			setPercent(0);
 			try {
-				const result = await work({
-					yieldControl: createYieldControl(clock),
-					onProgress: (fraction) => setPercent(Math.floor(100 * fraction)),
-				});
+				const result = await work(createTask());
 				return isMounted.current ? result : undefined;
+			} catch (error) {
+				if (isMounted.current) throw error;
+				return undefined;
 			} finally {
 				setPercent(null);
 			}

@@ -8,6 +8,8 @@ import { Chip } from '../Chip';
 import { Text } from '../Text';
 import { describeOutcome } from './describeOutcome';
 
+const MAX_LARGE_HEADLINE_LENGTH = 60;
+
 interface OutcomeCardProps {
 	poll: PollContent;
 	tally: Tally;
@@ -18,6 +20,8 @@ export function OutcomeCard({ poll, tally, isProvisional }: OutcomeCardProps): R
 	const { t } = useTranslation('results');
 	const { hasWinner, verdict, headline, explanation } = describeOutcome(t, poll, tally);
 	const isDecided = hasWinner && !isProvisional;
+	const headlineVariant =
+		headline.length > MAX_LARGE_HEADLINE_LENGTH ? 'titleMedium' : 'headlineSmall';
 
 	return (
 		<BrandCard style={styles.card}>
@@ -28,7 +32,7 @@ export function OutcomeCard({ poll, tally, isProvisional }: OutcomeCardProps): R
 					icon={isDecided ? 'check-bold' : 'scale-balance'}
 				/>
 			</View>
-			<Text role="heading" variant="headlineSmall" color="onHeader">
+			<Text role="heading" variant={headlineVariant} color="onHeader">
 				{headline}
 			</Text>
 			<Text color="onHeaderVariant">{explanation}</Text>

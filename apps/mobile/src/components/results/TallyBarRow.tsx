@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { type ColorName, spacing, useAppTheme } from '../../theme/theme';
 import { FractionBar } from '../FractionBar';
 import { layoutStyles } from '../layoutStyles';
@@ -23,12 +24,16 @@ export const TallyBarRow = memo(function TallyBarRow({
 }: TallyBar): ReactElement {
 	const { t } = useTranslation('results');
 	const { colors } = useAppTheme();
+	const isLargeText = useIsLargeText();
 	const percent = Math.round(100 * fraction);
 
 	return (
 		<View accessible role="group" aria-label={t('barSummary', { label, count, percent })}>
-			<View style={styles.labels}>
-				<Text variant={kind === 'leader' ? 'titleMedium' : 'bodyLarge'} style={layoutStyles.fill}>
+			<View style={[styles.labels, isLargeText && styles.wrapping]}>
+				<Text
+					variant={kind === 'leader' ? 'titleMedium' : 'bodyLarge'}
+					style={isLargeText ? styles.wideLabel : layoutStyles.fill}
+				>
 					{label}
 				</Text>
 				<Text variant="titleMedium" isTabular style={styles.count}>
@@ -49,6 +54,8 @@ export const TallyBarRow = memo(function TallyBarRow({
 
 const styles = StyleSheet.create({
 	labels: { flexDirection: 'row', alignItems: 'baseline', marginBottom: spacing.extraSmall },
+	wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+	wideLabel: { flexGrow: 1, maxWidth: '100%' },
 	count: { marginLeft: spacing.medium },
 	percent: { minWidth: PERCENT_COLUMN_WIDTH, paddingLeft: spacing.small },
 });

@@ -9,11 +9,13 @@ import { ExportButton } from '../export/ExportButton';
 import { AgendaCard } from './AgendaCard';
 import { useNextPollAction } from './useNextPollAction';
 
+interface AdminPollCardProps {
+	poll: PollView;
+}
+
 export const AdminPollCard = memo(function AdminPollCard({
 	poll,
-}: {
-	poll: PollView;
-}): ReactElement {
+}: AdminPollCardProps): ReactElement {
 	const { groupId, id: pollId, title, status } = poll;
 	const { t } = useTranslation(['admin', 'results']);
 	const navigation = useNavigation();

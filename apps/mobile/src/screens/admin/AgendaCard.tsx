@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { layoutStyles } from '../../components/layoutStyles';
-import { PollStatusChip } from '../../components/PollStatusChip';
+import { PollHeading } from '../../components/PollHeading';
+import type { PollStatus } from '../../components/PollStatusChip';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { borderRadius, spacing } from '../../theme/theme';
 
 interface AgendaCardProps {
 	title: string;
-	status: 'draft' | 'open' | 'closed';
+	status: PollStatus;
 	summary: string;
 	summaryIcon: IconName;
 	/** The accessible name of the card as a button. */
@@ -29,8 +29,6 @@ export function AgendaCard({
 	onPress,
 	action,
 }: AgendaCardProps): ReactElement {
-	const isLargeText = useIsLargeText();
-
 	return (
 		<Card style={styles.card}>
 			{/* Behind the content, not around it: a screen reader cannot reach a nested button. */}
@@ -39,14 +37,11 @@ export function AgendaCard({
 				onPress={onPress}
 				style={[StyleSheet.absoluteFill, styles.touchable]}
 			/>
-			<View style={[styles.passive, isLargeText ? styles.stackedHeading : styles.heading]}>
-				<Text variant="titleMedium" style={isLargeText ? styles.stackedTitle : layoutStyles.fill}>
-					{title}
-				</Text>
-				<PollStatusChip status={status} />
+			<View style={styles.nonInteractive}>
+				<PollHeading title={title} status={status} />
 			</View>
 			<View style={[layoutStyles.wrappingRow, styles.actions]}>
-				<View style={[styles.passive, styles.summary]}>
+				<View style={[styles.nonInteractive, styles.summary]}>
 					<Icon name={summaryIcon} size={18} color="onSurfaceVariant" />
 					<Text color="onSurfaceVariant" style={styles.summaryText}>
 						{summary}
@@ -62,11 +57,14 @@ export function AgendaCard({
 const styles = StyleSheet.create({
 	card: { gap: spacing.small, paddingBottom: 9 },
 	touchable: { borderRadius: borderRadius.large },
-	passive: { pointerEvents: 'none' },
-	heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.medium },
-	stackedHeading: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: spacing.small },
-	stackedTitle: { alignSelf: 'stretch' },
-	actions: { pointerEvents: 'box-none' },
-	summary: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.extraSmall },
+	nonInteractive: { pointerEvents: 'none' },
+	actions: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+	summary: {
+		flexDirection: 'row',
+		alignItems: 'center',
+		flexGrow: 1,
+		flexShrink: 1,
+		gap: spacing.extraSmall,
+	},
 	summaryText: { flexShrink: 1, marginLeft: 2 },
 });

@@ -37,7 +37,9 @@ export function GeofenceMap({
 	const { t } = useTranslation('geofence');
 	const { colors } = useAppTheme();
 	const TileMap = useTileMap(isRelayEnabled);
-	const strokeColor = hasError ? colors.error : colors.primary;
+	// Tiles can be light in the dark theme, so they get a blue that shows on both.
+	const shapeColor = TileMap ? colors.illustrationFill : colors.primary;
+	const strokeColor = hasError ? colors.error : shapeColor;
 	const fillColor = `${strokeColor}${FILL_ALPHA_HEX}`;
 	const mapProps = { viewport, geofence, strokeColor, fillColor, onCoordinatePressed };
 	const colorStyle = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };

@@ -77,7 +77,7 @@ export function RadiusControls({
 const styles = StyleSheet.create({
 	card: { gap: spacing.small, paddingVertical: spacing.medium },
 	stepper: { flexDirection: 'row', alignItems: 'center' },
-	value: { minWidth: 80 },
-	presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },
+	value: { minWidth: 80, paddingHorizontal: spacing.small },
+	presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
 	preset: { flexGrow: 1 },
 });

@@ -72,6 +72,9 @@ export function PollEditorScreen({ route }: RootScreenProps<'PollEditor'>): Reac
 				onChangeText={(title) => form.updateValues({ title })}
 				characterLimit={MAX_POLL_TITLE_LENGTH}
 				multiline
+				returnKeyType="next"
+				submitBehavior="submit"
+				onSubmitEditing={() => form.focusField('option-0')}
 			/>
 			<OptionFields form={form} />
 			<PollSwitches groupId={groupId} form={form} />

@@ -20,13 +20,14 @@ export function createRunoffDraft(poll: PollView, tally: Tally, title: string): 
 			: poll.optionLabels;
 
 	return {
-		...DEFAULT_DRAFT,
 		title: countCodePoints(title) <= MAX_POLL_TITLE_LENGTH ? title : poll.title,
 		optionLabels:
 			leadingLabels.length <= MAX_OPTION_COUNT ? leadingLabels : DEFAULT_DRAFT.optionLabels,
+		allowWriteIn: false,
 		allowAbstain: poll.allowAbstain,
 		majorityRule: poll.majorityRule,
 		quorum: poll.quorum,
 		isGeofenced: poll.isGeofenced,
+		requiresCredential: poll.credentialCount !== null,
 	};
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutStyles } from '../../components/layoutStyles';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
@@ -13,9 +13,12 @@ import { OutcomePanel } from './OutcomePanel';
 import { PresenterHeader } from './PresenterHeader';
 import { QuestionPanel } from './QuestionPanel';
 import { ResultBarsPanel } from './ResultBarsPanel';
+import { ScaleToFit } from './ScaleToFit';
 import { TurnoutPanel } from './TurnoutPanel';
 
 const MARGIN_TO_WIDTH_RATIO = 0.057;
+const PANEL_WIDTH = 356;
+const PANEL_GAP = 36;
 
 /** Of the running tally, this screen selects only the voter count, so it cannot show the rest. */
 export function PresenterScreen({ route }: RootScreenProps<'Presenter'>): ReactElement | null {
@@ -41,30 +44,32 @@ export function PresenterScreen({ route }: RootScreenProps<'Presenter'>): ReactE
 	return (
 		<View style={[styles.screen, marginStyle]}>
 			<StatusBar hidden />
-			<PresenterHeader poll={poll} hasMotif={isLandscape} />
-			<ScrollView contentContainerStyle={[styles.panels, isLandscape && styles.sideBySide]}>
-				<View style={isLandscape && (publishedTally ? styles.narrowPanel : layoutStyles.fill)}>
-					{publishedTally ? (
-						<OutcomePanel poll={poll} tally={publishedTally} />
-					) : (
-						<QuestionPanel poll={poll} />
-					)}
+			<PresenterHeader poll={poll} hasMotif={width > 2 * PANEL_WIDTH} />
+			<ScaleToFit contentWidth={isLandscape ? 2 * PANEL_WIDTH + PANEL_GAP : PANEL_WIDTH}>
+				<View style={[styles.panels, isLandscape && styles.sideBySide]}>
+					<View style={isLandscape && (publishedTally ? styles.narrowPanel : layoutStyles.fill)}>
+						{publishedTally ? (
+							<OutcomePanel poll={poll} tally={publishedTally} />
+						) : (
+							<QuestionPanel poll={poll} />
+						)}
+					</View>
+					<View style={isLandscape && layoutStyles.fill}>
+						{publishedTally ? (
+							<ResultBarsPanel poll={poll} tally={publishedTally} />
+						) : (
+							<TurnoutPanel poll={poll} voterCount={voterCount} />
+						)}
+					</View>
 				</View>
-				<View style={isLandscape && layoutStyles.fill}>
-					{publishedTally ? (
-						<ResultBarsPanel poll={poll} tally={publishedTally} />
-					) : (
-						<TurnoutPanel poll={poll} voterCount={voterCount} />
-					)}
-				</View>
-			</ScrollView>
+			</ScaleToFit>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
 	screen: { flex: 1, backgroundColor: presenterColors.background },
-	panels: { flexGrow: 1, justifyContent: 'center', gap: 36 },
+	panels: { gap: PANEL_GAP, paddingVertical: spacing.small },
 	sideBySide: { flexDirection: 'row', alignItems: 'center' },
 	narrowPanel: { flex: 0.73 },
 });

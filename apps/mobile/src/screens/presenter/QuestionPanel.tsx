@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { layoutStyles } from '../../components/layoutStyles';
 import { borderRadius, presenterColors, spacing } from '../../theme/theme';
 import { fitFontSize } from './fitFontSize';
-import { getListDensity } from './listDensity';
+import { getListDensity, MAX_LABEL_LINE_COUNT } from './listDensity';
 import { PresenterText } from './PresenterText';
 
 export function QuestionPanel({ poll }: { poll: PollView }): ReactElement {
@@ -25,7 +25,7 @@ export function QuestionPanel({ poll }: { poll: PollView }): ReactElement {
 						<View style={styles.bullet} />
 						<PresenterText
 							size={fitFontSize(label, density.fontSize, 34)}
-							numberOfLines={density.maxLineCount}
+							numberOfLines={MAX_LABEL_LINE_COUNT}
 							style={layoutStyles.fill}
 						>
 							{label}

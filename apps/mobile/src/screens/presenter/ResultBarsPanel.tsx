@@ -7,7 +7,7 @@ import { layoutStyles } from '../../components/layoutStyles';
 import { listTallyBars, type TallyBar } from '../../components/results/tallyBars';
 import { presenterColors, spacing } from '../../theme/theme';
 import { fitFontSize } from './fitFontSize';
-import { getListDensity, type ListDensity } from './listDensity';
+import { getListDensity, type ListDensity, MAX_LABEL_LINE_COUNT } from './listDensity';
 import { PresenterText } from './PresenterText';
 
 function ResultBar({ bar, density }: { bar: TallyBar; density: ListDensity }): ReactElement {
@@ -28,7 +28,7 @@ function ResultBar({ bar, density }: { bar: TallyBar; density: ListDensity }): R
 				<PresenterText
 					size={fitFontSize(label, fontSize, 30)}
 					weight={isLeader ? '600' : '500'}
-					numberOfLines={density.maxLineCount}
+					numberOfLines={MAX_LABEL_LINE_COUNT}
 					style={layoutStyles.fill}
 				>
 					{label}
@@ -82,7 +82,12 @@ export function ResultBarsPanel({ poll, tally }: ResultBarsPanelProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-	bars: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+	bars: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		alignItems: 'flex-end',
+		justifyContent: 'space-between',
+	},
 	labels: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.small },
 	percent: { textAlign: 'right' },
 });

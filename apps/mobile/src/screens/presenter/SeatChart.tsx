@@ -5,7 +5,9 @@ import { presenterColors } from '../../theme/theme';
 import { CHART_RADIUS, SEAT_RADIUS, SEATS } from './seatLayout';
 
 const WIDTH = 2 * CHART_RADIUS;
-const HEIGHT = CHART_RADIUS + SEAT_RADIUS;
+// Without the margin, rounding to pixels flattens the lowest seats.
+const BOTTOM_MARGIN = 2;
+const HEIGHT = CHART_RADIUS + SEAT_RADIUS + BOTTOM_MARGIN;
 
 export const SEAT_CHART_ASPECT_RATIO: number = WIDTH / HEIGHT;
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { computeTurnoutPercent } from '../../components/results/turnout';
 import { useFormatters } from '../../hooks/useFormatters';
-import { presenterColors, spacing } from '../../theme/theme';
+import { spacing } from '../../theme/theme';
 import { PresenterText } from './PresenterText';
 import { SEAT_CHART_ASPECT_RATIO, SeatChart } from './SeatChart';
 import { computeVotersPerSeat } from './seatLayout';

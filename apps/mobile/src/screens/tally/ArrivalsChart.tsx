@@ -1,9 +1,8 @@
 import type { TallyView } from '@hallvote/engine';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { layoutStyles } from '../../components/layoutStyles';
 import { Text } from '../../components/Text';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -11,6 +10,7 @@ import { spacing, useAppTheme } from '../../theme/theme';
 import { createArrivalSeries } from './arrivalSeries';
 
 const CLOCK_INTERVAL_MS = 5_000;
+const MIN_CHART_WIDTH = 112;
 const CHART_HEIGHT = 48;
 const BAR_GAP = 3;
 const BAR_RADIUS = 3;
@@ -28,6 +28,7 @@ export function ArrivalsChart({ arrivals, isLive }: ArrivalsChartProps): ReactEl
 	const { colors } = useAppTheme();
 	const { formatTime } = useFormatters();
 	const now = useCurrentTime(CLOCK_INTERVAL_MS);
+	const { fontScale } = useWindowDimensions();
 	const [width, setWidth] = useState(0);
 
 	const lastArrivalTime = arrivals.at(-1)?.minuteStart ?? now;
@@ -50,7 +51,7 @@ export function ArrivalsChart({ arrivals, isLive }: ArrivalsChartProps): ReactEl
 			accessible
 			role="img"
 			aria-label={t('arrivals.summary', { voterCounts: voterCounts.join(', ') })}
-			style={styles.container}
+			style={[styles.container, { flexBasis: MIN_CHART_WIDTH * fontScale }]}
 		>
 			<Text variant="bodySmall" color="onSurfaceVariant" align="right">
 				{t('arrivals.title')}
@@ -78,7 +79,7 @@ export function ArrivalsChart({ arrivals, isLive }: ArrivalsChartProps): ReactEl
 					/>
 				)}
 			</View>
-			<View style={layoutStyles.wrappingRow}>
+			<View style={styles.times}>
 				<Text variant="bodySmall" color="onSurfaceVariant">
 					{formatTime(firstMinuteStart)}
 				</Text>
@@ -91,6 +92,7 @@ export function ArrivalsChart({ arrivals, isLive }: ArrivalsChartProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-	container: { flexBasis: 110, flexGrow: 1, paddingTop: spacing.small },
+	container: { flexGrow: 1, paddingTop: spacing.small },
+	times: { flexDirection: 'row', justifyContent: 'space-between' },
 	plot: { height: CHART_HEIGHT, marginTop: 10, marginBottom: 6, pointerEvents: 'none' },
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
+import { layoutStyles } from '../../components/layoutStyles';
 import { TurnoutMeter } from '../../components/results/TurnoutMeter';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -23,7 +24,7 @@ function QuorumStatus({ quorum, tally }: { quorum: number; tally: Tally }): Reac
 	return (
 		<View style={styles.quorum}>
 			<Icon name={isMet ? 'check-circle' : 'alert-circle-outline'} size={14} color={color} />
-			<Text variant="labelMedium" color={color} style={styles.shrinking}>
+			<Text variant="labelMedium" color={color} style={layoutStyles.shrink}>
 				{t(isMet ? 'quorum.met' : 'quorum.notMet', { quorum })}
 			</Text>
 		</View>
@@ -46,7 +47,7 @@ export function VoterCountCard({ poll, tallyView }: VoterCountCardProps): ReactE
 	return (
 		<Card style={styles.card}>
 			<View style={styles.columns}>
-				<View style={styles.shrinking}>
+				<View style={layoutStyles.shrink}>
 					<View accessible role="group" aria-label={`${voterCountText} ${caption}`}>
 						<Text variant="displayLarge" isTabular maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}>
 							{voterCountText}
@@ -78,10 +79,9 @@ const styles = StyleSheet.create({
 		flexWrap: 'wrap',
 		alignItems: 'flex-end',
 		justifyContent: 'space-between',
-		columnGap: spacing.extraLarge,
+		columnGap: spacing.large,
 		rowGap: spacing.small,
 	},
-	shrinking: { flexShrink: 1 },
 	caption: { marginTop: -6 },
 	quorum: {
 		flexDirection: 'row',

@@ -4,7 +4,7 @@ import type { presenter as english } from '../en/presenter';
 export const presenter: Translation<typeof english> = {
 	prompt: {
 		open: 'Vota ahora en Hallvote',
-		closed: 'Votación cerrada. El resultado llega enseguida.',
+		closed: 'Votación cerrada. En breve, el resultado.',
 	},
 	haveVoted_one: 'ha votado',
 	haveVoted_other: 'han votado',

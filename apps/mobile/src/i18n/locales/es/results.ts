@@ -47,7 +47,7 @@ export const results: Translation<typeof english> = {
 	voterCount_one: '{{count, number}} votante',
 	voterCount_other: '{{count, number}} votantes',
 	abstained: 'Abstenciones',
-	lateVotes: 'Votos tardíos, no contados',
+	lateVotes: 'Tardíos, no contados',
 	quorum: {
 		label: 'Cuórum de {{quorum, number}}',
 		met: 'Hay cuórum ({{quorum, number}})',

@@ -79,6 +79,16 @@ describe('Export', () => {
 		expect(screen.getByRole('button', { name: 'Share file', busy: false })).toBeOnTheScreen();
 	});
 
+	it('shares nothing when it is closed while the file is being prepared', async () => {
+		const { app } = await createMeeting();
+		await launchInGroupExport(app);
+		fireEvent.press(screen.getByRole('button', { name: 'Share file' }));
+
+		await app.press('Close');
+
+		expect(app.device.sharedFiles).toEqual([]);
+	});
+
 	it('refers an admin whose votes differ from the result to the phone that published', async () => {
 		const { app, room } = await createAdminScenario();
 		const coAdmin = await room.addCoAdmin();

@@ -94,7 +94,7 @@ describe('map tiles', () => {
 		{ isRelayEnabled: true, isOnline: false, isExpected: false },
 		{ isRelayEnabled: false, isOnline: true, isExpected: false },
 	])(
-		'are mounted: $isExpected, with relay: $isRelayEnabled and network: $isOnline',
+		'need both the relay ($isRelayEnabled) and a network ($isOnline)',
 		async ({ isRelayEnabled, isOnline, isExpected }) => {
 			const { app, phone } = await createLocatedScenario(isRelayEnabled);
 			const observeConnectivity = (listener) => listener(isOnline);

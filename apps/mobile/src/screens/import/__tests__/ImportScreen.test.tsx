@@ -1,5 +1,5 @@
 import { encodeUtf8 } from '@hallvote/protocol';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { launchInAdminTool, listDrafts } from '../../../../test/adminScenarios';
 import { createAdminScenario } from '../../../../test/scenarios';
 
@@ -38,6 +38,15 @@ describe('Import', () => {
 		await app.press('Create 2 drafts');
 
 		expect(listDrafts(room).map((draft) => draft.requiresCredential)).toEqual([true, true]);
+	});
+
+	it('stays on the Admin tab when the user goes back while drafts are being saved', async () => {
+		const { app } = await launchWithFile(AGENDA_FILE);
+		fireEvent.press(screen.getByRole('button', { name: 'Create 2 drafts' }));
+
+		await app.press('Back');
+
+		expect(screen.getByRole('button', { name: 'Edit: Budget' })).toBeOnTheScreen();
 	});
 
 	it('keeps the preview and creates nothing when saving fails', async () => {

@@ -23,6 +23,15 @@ describe('createRunoffDraft', () => {
 		expect(draft).toMatchObject({ optionLabels: ['Bo', 'Di'], allowWriteIn: false });
 	});
 
+	it.each([
+		[60, true],
+		[null, false],
+	])('keeps the electorate of a poll with credentialCount %s', (credentialCount, expected) => {
+		const draft = createRunoffDraft({ ...POLL, credentialCount }, createTally([5, 5, 2]), 'Runoff');
+
+		expect(draft.requiresCredential).toBe(expected);
+	});
+
 	it('keeps the original title if the new one is too long', () => {
 		const draft = createRunoffDraft(POLL, createTally([5, 5, 2]), 'x'.repeat(201));
 

@@ -44,6 +44,19 @@ describe('a live tally', () => {
 		expect(screen.getByLabelText('G: 1 vote')).toBeOnTheScreen();
 	});
 
+	it('renders only the first write-ins of a long expanded list', async () => {
+		const writeIns = Array.from({ length: 150 }, (_, index) => ({
+			kind: 'writein',
+			value: `Name ${100 + index}`,
+		}));
+		const { app } = await launchWithVotes(writeIns);
+
+		await app.press('Show 145 more write-ins');
+
+		expect(screen.getByText('Name 106')).toBeOnTheScreen();
+		expect(screen.queryByText('Name 249')).toBeNull();
+	});
+
 	it('says that votes cannot arrive when the phone has no connection', async () => {
 		const { app, room } = await createAdminScenario();
 		await room.openPoll();
