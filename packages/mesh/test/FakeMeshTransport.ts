@@ -127,10 +127,6 @@ export class FakeMeshTransport implements MeshTransport {
 		this.linkReplacementCount++;
 	}
 
-	disconnectPeer(peerId: string): void {
-		for (const [remote, link] of this.links) if (link.peerId === peerId) this.disconnect(remote);
-	}
-
 	private updateLinks(): void {
 		for (const [remote, link] of this.links) {
 			const commonIds = this.groupIds.filter((groupId) => remote.groupIds.includes(groupId));

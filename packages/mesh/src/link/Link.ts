@@ -18,8 +18,8 @@ import { MessageStream } from './MessageStream';
 export const HANDSHAKE_TIMEOUT_MS = 8_000;
 
 export interface LinkListener {
-	/** Called once, when the peer has proved a shared group. Undefined closes the link. */
-	decideAdmission(link: Link): Admission | undefined;
+	/** Called once, when the peer has proved a shared group. */
+	decideAdmission(link: Link): Admission;
 	onEstablished(link: Link): void;
 	onGroupsChanged(link: Link): void;
 	onMessage(link: Link, groupId: string, payload: Uint8Array): void | Promise<unknown>;
@@ -169,8 +169,7 @@ export class Link {
 			this.options.listener.onGroupsChanged(this);
 		} else if (!this.admission) {
 			this.admission = this.options.listener.decideAdmission(this);
-			if (this.admission) this.sendHandshakeMessage(['admission', this.admission, this.rssi]);
-			else this.close();
+			this.sendHandshakeMessage(['admission', this.admission, this.rssi]);
 		}
 	}
 

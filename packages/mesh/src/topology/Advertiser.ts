@@ -3,7 +3,7 @@ import type { BleAdapter, BleConnection } from '../transport/BleAdapter';
 
 const INITIAL_RETRY_DELAY_MS = 2_000;
 // Some phones can never advertise.
-export const MAX_RETRY_DELAY_MS = 60_000;
+const MAX_RETRY_DELAY_MS = 60_000;
 
 /** One period between `requestAdvertising` and `stop`. */
 interface AdvertisingSession {

@@ -59,7 +59,7 @@ export class Connector {
 		this.scanScheduler.requestScan();
 		if (this.attempt) return;
 		const candidate = this.candidates.selectCandidate((bleId, nodeId) =>
-			this.links.isLinkedOrBlocked(bleId, nodeId),
+			this.links.isLinked(bleId, nodeId),
 		);
 		if (candidate) this.connectToCandidate(candidate);
 	}

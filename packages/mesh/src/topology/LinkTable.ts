@@ -1,5 +1,4 @@
 import { type Hex, toHex } from '@hallvote/protocol';
-import { BoundedMap } from '../BoundedMap';
 import type { Environment } from '../environment';
 import type { LocalNode } from '../link/Handshake';
 import type { Admission } from '../link/handshakeMessage';
@@ -16,7 +15,6 @@ import { selectRandomItem } from './random';
 
 /** Bounds the memory and the connections that phones outside every group can occupy. */
 export const MAX_INBOUND_HANDSHAKE_COUNT = 4;
-export const BLOCKED_PEER_BOUNDS = { maxEntryCount: 128, maxAgeMs: 30_000 };
 
 export interface LinkTableListener extends Pick<LinkListener, 'onMessage'> {
 	/** The link was established, its groups changed, or it closed. */
@@ -26,7 +24,6 @@ export interface LinkTableListener extends Pick<LinkListener, 'onMessage'> {
 /** Owns every link of this phone, and keeps them within the limits of `linkPolicy`. */
 export class LinkTable {
 	private links: readonly Link[] = [];
-	private readonly blockedNodeIds: BoundedMap<Hex, true>;
 	private isReplacementRequested = false;
 	private readonly linkListener: LinkListener;
 
@@ -35,7 +32,6 @@ export class LinkTable {
 		private readonly environment: Environment,
 		private readonly listener: LinkTableListener,
 	) {
-		this.blockedNodeIds = new BoundedMap(environment.clock, BLOCKED_PEER_BOUNDS);
 		this.linkListener = {
 			decideAdmission: (link) => this.decideAdmission(link),
 			onEstablished: (link) => this.admitLink(link),
@@ -65,8 +61,8 @@ export class LinkTable {
 		return this.isReplacementRequested || hasFreeSlot('central', this.listEstablishedLinks());
 	}
 
-	isLinkedOrBlocked(bleId: string, nodeId: Hex | undefined): boolean {
-		if (nodeId && this.blockedNodeIds.get(nodeId)) return true;
+	/** A peer's address can differ between its roles, so its `nodeId`, if known, is compared too. */
+	isLinked(bleId: string, nodeId: Hex | undefined): boolean {
 		return this.links.some(
 			(link) =>
 				link.getState() !== 'closed' &&
@@ -77,12 +73,6 @@ export class LinkTable {
 	/** Makes the next outbound link a required one. An old link closes only after it is up. */
 	requestReplacement(): void {
 		this.isReplacementRequested = true;
-	}
-
-	blockPeer(link: Link): void {
-		const nodeId = link.getPeerNodeId();
-		if (nodeId) this.blockedNodeIds.set(nodeId, true);
-		link.close();
 	}
 
 	announceGroups(): void {
@@ -108,9 +98,7 @@ export class LinkTable {
 		return this.listOpenLinks().filter((link) => link.isEstablished);
 	}
 
-	private decideAdmission(link: Link): Admission | undefined {
-		const nodeId = link.getPeerNodeId();
-		if (nodeId && this.blockedNodeIds.get(nodeId)) return undefined;
+	private decideAdmission(link: Link): Admission {
 		if (link.role === 'central' && this.isReplacementRequested) return 'required';
 		return decideAdmission(link, this.listOpenLinks());
 	}

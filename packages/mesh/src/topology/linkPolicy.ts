@@ -51,6 +51,11 @@ export function selectDuplicateLink(
 export function listEvictionCandidates(newLink: Link, links: readonly Link[]): Link[] {
 	const candidates = links.filter((link) => link !== newLink && link.role === newLink.role);
 	if (hasFreeSlot(newLink.role, candidates)) return [];
-	const redundantLinks = preferItems(candidates, (link) => !isOnlyLinkForGroup(link, links));
+	// Peers that falsely require links must not take over all of a phone's slots.
+	const chosenLinks = [newLink, ...candidates].filter((link) => link.admission !== 'refused');
+	const evictableLinks = candidates.filter(
+		(link) => chosenLinks.length > 1 || !chosenLinks.includes(link),
+	);
+	const redundantLinks = preferItems(evictableLinks, (link) => !isOnlyLinkForGroup(link, links));
 	return preferItems(redundantLinks, (link) => link.peerAdmission !== 'required');
 }

@@ -116,11 +116,6 @@ class BleTransport implements MeshTransport {
 		this.links.requestReplacement();
 	}
 
-	disconnectPeer(peerId: string): void {
-		const link = this.peerRegistry.getLink(peerId);
-		if (link) this.links.blockPeer(link);
-	}
-
 	private updateRadio(): void {
 		const wasRadioActive = this.isRadioActive;
 		this.isRadioActive = this.bluetoothState === 'on' && this.localNode.groups.length > 0;

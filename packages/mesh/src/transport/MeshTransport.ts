@@ -61,6 +61,7 @@ export interface MeshTransport {
 	stop(): void;
 	/** Takes effect on existing links too, with a `peerConnected` or `peerDisconnected` per group. */
 	setGroups(groups: readonly TransportGroup[]): void;
+	/** Throws a `RangeError` if the payload exceeds `MAX_MESSAGE_BYTES`. */
 	send(peerId: string, message: OutboundMessage): void;
 	/**
 	 * A message is acknowledged when the promise that `listener` returns for it resolves. If that
@@ -70,8 +71,6 @@ export interface MeshTransport {
 	onEvent(listener: (event: TransportEvent) => void | Promise<void>): Unsubscribe;
 	peers(): readonly Peer[];
 	state(): TransportState;
-	/** Links to one more peer, even a full one, and then closes any excess link. This merges clusters. */
+	/** Links to one more peer, even a full one, then closes any excess link. It merges clusters. */
 	replaceOutboundLink(): void;
-	/** Closes the link to a peer, and avoids reconnecting to it for a while. */
-	disconnectPeer(peerId: string): void;
 }

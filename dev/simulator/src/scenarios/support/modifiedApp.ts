@@ -19,7 +19,6 @@ export function overrideTransport(
 		peers: () => transport.peers(),
 		state: () => transport.state(),
 		replaceOutboundLink: () => transport.replaceOutboundLink(),
-		disconnectPeer: (peerId) => transport.disconnectPeer(peerId),
 		...overrides,
 	};
 }
