@@ -47,6 +47,11 @@ export function broadcastEnvelope(
 	const { groupId, creatorKey } = invite;
 	broadcastPayload(transport, groupId, encodeMeshMessage({ kind: 'event', hopCount: 1, envelope }));
 	if (envelope.type !== 'vote') return;
-	const header = { kind: 'routedVote', routeId: getRouteId(creatorKey), hopCount: 1 } as const;
+	const header = {
+		kind: 'routedVote',
+		routeId: getRouteId(creatorKey),
+		hopCount: 1,
+		backlog: 0,
+	} as const;
 	broadcastPayload(transport, groupId, encodeMeshMessage({ ...header, body: envelope.body }));
 }
