@@ -54,7 +54,7 @@ export class InProcessRelayNetwork implements RelayNetwork {
 
 	private async sendRequest(request: Request): Promise<Response> {
 		this.requests.push({ request, timeMs: this.clock.getMonotonicTimeMs() });
-		const events = request.method === 'POST' ? (await request.clone().json()).events : [];
+		const events = request.method === 'POST' ? JSON.parse(await request.clone().text()).events : [];
 		this.uploadedEvents.push(...events);
 		await this.waitForLatency();
 		if (this.relay.faults.isOffline) throw new TypeError('fetch failed: isOffline is true');
