@@ -8,14 +8,14 @@ import { TokenBucket } from './TokenBucket';
 
 export const MAX_GOSSIP_HOP_COUNT = 12;
 
-/** Long enough for the admin of a full hall to count 100 voters and announce a large group. */
-export const VOTE_GOSSIP_DELAY_MS = 5_000;
+/** Long enough for the admin of a large group to count 100 voters and announce it. */
+export const VOTE_GOSSIP_DELAY_MS = 10_000;
 const MAX_DELAYED_VOTE_COUNT = 200;
 
-export const CHAT_BUCKET_LIMITS = { capacity: 20, refillIntervalMs: 1_000 };
+export const CHAT_BUCKET_LIMITS = { capacity: 12, refillIntervalMs: 2_000 };
 const BYTES_PER_CHAT_TOKEN = 256;
 /** In a full hall, one short chat message takes about a second of the shared spectrum. */
-export const LARGE_GROUP_CHAT_COST_FACTOR = 4;
+export const LARGE_GROUP_CHAT_COST_FACTOR = 3;
 
 type Broadcast = (options: SendOptions) => void;
 
