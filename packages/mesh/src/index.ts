@@ -8,3 +8,4 @@ export { MAX_MESSAGE_BYTES } from './link/message';
 export { createBleTransport } from './transport/BleTransport';
 export { BoundedMap } from './BoundedMap';
 export { TokenBucket } from './gossip/TokenBucket';
+export { Scheduler } from './Scheduler';

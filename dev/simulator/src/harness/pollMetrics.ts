@@ -51,10 +51,14 @@ export async function computePollMetrics(
 	const presentPhones = simulation.phones.filter((phone) => phone.isPresent());
 	const remainingPhones = observer.listRemainingPhones();
 	const pollTimes = remainingPhones.map(({ pollSeconds }) => pollSeconds);
-	const receiptTimes = remainingPhones
-		.filter(({ phone }) => castVotes.has(phone))
-		.map(({ receiptSeconds }) => receiptSeconds);
-	const p99Sample = tallySamples.find(({ voteCount }) => voteCount / castVotes.size >= 0.99);
+	const remainingVoters = remainingPhones.filter(
+		({ phone }) => castVotes.has(phone) || phone.options.voteDelayMs !== null,
+	);
+	const receiptTimes = remainingVoters.map(({ receiptSeconds }) => receiptSeconds);
+	// Votes that were still to be cast at the time limit count as not having arrived.
+	const voterCount = new Set([...castVotes.keys(), ...remainingVoters.map(({ phone }) => phone)])
+		.size;
+	const p99Sample = tallySamples.find(({ voteCount }) => voteCount / voterCount >= 0.99);
 	const { medianBytesSent, maxBytesSent } = p99Sample ?? observer.createTallySample();
 	const castValues = [...castVotes.values()].map(({ payload }) => payload.value);
 

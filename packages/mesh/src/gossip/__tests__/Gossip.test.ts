@@ -1,4 +1,5 @@
 import { TestMesh } from '../../../test/TestMesh';
+import { MAX_SMALL_GROUP_VOTER_COUNT } from '../../routing/BeaconSender';
 import {
 	CHAT_BUCKET_LIMITS,
 	LARGE_GROUP_CHAT_COST_FACTOR,
@@ -87,7 +88,7 @@ describe("other people's votes", () => {
 		voter.castVote();
 		await network.deliverMessages();
 
-		forwarder.group.setLargeGroup(true);
+		admin.group.largestVoterCount = MAX_SMALL_GROUP_VOTER_COUNT + 1;
 		await network.clock.advanceTime(VOTE_GOSSIP_DELAY_MS);
 
 		expect(forwarder.listSentMessages('event')).toEqual([]);
