@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardAvoidingRoot } from './components/KeyboardAvoidingRoot';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ConfirmationProvider } from './providers/ConfirmationProvider';
+import { DoubleTapProvider } from './providers/DoubleTapProvider';
 import { EngineLifecycle } from './providers/EngineLifecycle';
 import { EngineProvider } from './providers/EngineProvider';
 import { ErrorBoundary } from './providers/ErrorBoundary';
@@ -19,16 +20,18 @@ export function App({ services }: { services: PlatformServices }): ReactElement 
 				<ThemeProvider>
 					<LanguageProvider>
 						<KeyboardAvoidingRoot>
-							<SnackbarProvider>
-								<EngineProvider>
-									<EngineLifecycle />
-									<ErrorBoundary>
-										<ConfirmationProvider>
-											<AppNavigation />
-										</ConfirmationProvider>
-									</ErrorBoundary>
-								</EngineProvider>
-							</SnackbarProvider>
+							<DoubleTapProvider>
+								<SnackbarProvider>
+									<EngineProvider>
+										<EngineLifecycle />
+										<ErrorBoundary>
+											<ConfirmationProvider>
+												<AppNavigation />
+											</ConfirmationProvider>
+										</ErrorBoundary>
+									</EngineProvider>
+								</SnackbarProvider>
+							</DoubleTapProvider>
 						</KeyboardAvoidingRoot>
 					</LanguageProvider>
 				</ThemeProvider>

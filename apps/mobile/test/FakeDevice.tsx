@@ -25,7 +25,7 @@ export class FakeDevice {
 	};
 	/** The status that a permission prompt ends with. */
 	promptAnswer: PermissionStatus = 'granted';
-	locationResult: LocationResult = { status: 'noFix' };
+	locationResult: LocationResult | Promise<LocationResult> = { status: 'noFix' };
 	pickedFile: PickFileResult = { status: 'cancelled' };
 	pickedIcon: Uint8Array | undefined;
 	shareResult: 'shared' | 'cancelled' = 'shared';

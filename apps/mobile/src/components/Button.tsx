@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Action } from '../hooks/useAsyncAction';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { type ColorName, sizes, spacing, useAppTheme } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { layoutStyles } from './layoutStyles';
@@ -14,7 +15,7 @@ interface ButtonColors {
 	foreground: ColorName;
 }
 
-const ICON_SIZE = 20;
+const ICON_SIZE_DP = 20;
 
 const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
 	primary: { background: 'primary', foreground: 'onPrimary' },
@@ -53,6 +54,7 @@ export function Button({
 	style,
 }: ButtonProps): ReactElement {
 	const { colors } = useAppTheme();
+	const isLargeText = useIsLargeText();
 	const { background, foreground } = getButtonColors(variant, isDisabled);
 	const pillStyle = [
 		styles.pill,
@@ -72,7 +74,9 @@ export function Button({
 			{(isPending) => (
 				<View style={pillStyle}>
 					{isPending && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-					{!isPending && icon && <Icon name={icon} size={ICON_SIZE} color={foreground} />}
+					{!isPending && !isLargeText && icon && (
+						<Icon name={icon} size={ICON_SIZE_DP} color={foreground} />
+					)}
 					<Text
 						variant={isCompact ? 'titleSmall' : 'labelLarge'}
 						color={foreground}

@@ -7,8 +7,8 @@ import { layoutStyles } from './layoutStyles';
 import { ModalSurface } from './ModalSurface';
 import { Text } from './Text';
 
-const MAX_PORTRAIT_WIDTH = 360;
-const MAX_LANDSCAPE_WIDTH = 560;
+const MAX_PORTRAIT_WIDTH_DP = 360;
+const MAX_LANDSCAPE_WIDTH_DP = 560;
 
 export interface Confirmation {
 	title: string;
@@ -30,7 +30,7 @@ export function ConfirmDialog({ confirmation, onClose }: ConfirmDialogProps): Re
 	const { title, message, confirmLabel, cancelLabel, isDestructive, content } = confirmation;
 	const windowSize = useWindowDimensions();
 	const isLandscape = windowSize.width > windowSize.height;
-	const maxWidth = isLandscape ? MAX_LANDSCAPE_WIDTH : MAX_PORTRAIT_WIDTH;
+	const maxWidth = isLandscape ? MAX_LANDSCAPE_WIDTH_DP : MAX_PORTRAIT_WIDTH_DP;
 	const width = Math.min(maxWidth, windowSize.width - 2 * spacing.extraLarge);
 	const buttonStyle = isLandscape && layoutStyles.fill;
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/theme';
 import { Text } from './Text';
 
-const MAX_TEXT_WIDTH = 300;
+const MAX_TEXT_WIDTH_DP = 300;
 
 const SIZES = {
 	small: { titleVariant: 'titleMedium', messageVariant: 'bodyMedium', gap: 6, textGap: 0 },
@@ -57,5 +57,5 @@ export function EmptyState({
 const styles = StyleSheet.create({
 	container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 	action: { minWidth: 200, maxWidth: '100%' },
-	text: { width: '100%', maxWidth: MAX_TEXT_WIDTH },
+	text: { width: '100%', maxWidth: MAX_TEXT_WIDTH_DP },
 });

@@ -10,8 +10,8 @@ const CORNER_RADIUS_RATIO = 0.28;
 const FONT_SIZE_RATIO = 0.36;
 
 function getInitials(name: string): string {
-	const words = name.trim().split(/\s+/).slice(0, 2);
-	return words
+	const [firstWord = '', ...otherWords] = name.trim().split(/\s+/);
+	return [firstWord, ...otherWords.slice(-1)]
 		.map((word) => Array.from(word)[0])
 		.join('')
 		.toUpperCase();

@@ -4,6 +4,7 @@ import { Keyboard, type StyleProp, useWindowDimensions, View, type ViewStyle } f
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useDoubleTapGuard } from '../providers/DoubleTapProvider';
 import { spacing, useAppTheme } from '../theme/theme';
 
 interface ModalSurfaceProps {
@@ -32,6 +33,7 @@ export function ModalSurface({
 	const { top, bottom } = useSafeAreaInsets();
 	// Not a percentage: on iOS, Paper puts the surface in a wrapper that has no definite height.
 	const maxHeight = useWindowDimensions().height - top - bottom - spacing.extraExtraLarge;
+	const handleDismiss = useDoubleTapGuard(onDismiss);
 	useAnnouncement(isVisible ? label : undefined);
 
 	useEffect(() => {
@@ -41,7 +43,7 @@ export function ModalSurface({
 	return (
 		<Modal
 			visible={isVisible}
-			onDismiss={onDismiss}
+			onDismiss={handleDismiss}
 			overlayAccessibilityLabel={t('dismiss')}
 			style={overlayStyle}
 			contentContainerStyle={[{ backgroundColor: colors.surface }, surfaceStyle]}

@@ -49,7 +49,7 @@ export function Notice({
 			<View style={!isLargeText && layoutStyles.row}>
 				{!isLargeText && <Icon name={icon} color={foreground} />}
 				<View accessible style={!isLargeText && layoutStyles.fill}>
-					<Text variant="titleSmall" color={foreground}>
+					<Text variant={children ? 'titleMedium' : 'titleSmall'} color={foreground}>
 						{title}
 					</Text>
 					{message !== undefined && <Text color={foreground}>{message}</Text>}

@@ -5,7 +5,7 @@ import { getCircleStyle, layoutStyles } from './layoutStyles';
 import { Text } from './Text';
 import { TONE_COLORS } from './toneColors';
 
-const BADGE_SIZE = 24;
+const BADGE_SIZE_DP = 24;
 
 interface NumberedStepProps {
 	number: number;
@@ -23,7 +23,7 @@ export function NumberedStep({
 	return (
 		<View accessible style={layoutStyles.row}>
 			<View
-				style={[getCircleStyle(BADGE_SIZE), { backgroundColor: colors[badgeColors.background] }]}
+				style={[getCircleStyle(BADGE_SIZE_DP), { backgroundColor: colors[badgeColors.background] }]}
 			>
 				<Text
 					variant="labelMedium"

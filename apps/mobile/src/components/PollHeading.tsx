@@ -6,6 +6,8 @@ import { layoutStyles } from './layoutStyles';
 import { type PollStatus, PollStatusChip } from './PollStatusChip';
 import { Text } from './Text';
 
+const MAX_TITLE_LINE_COUNT = 4;
+
 interface PollHeadingProps {
 	title: string;
 	titleVariant?: TextVariant;
@@ -22,7 +24,11 @@ export function PollHeading({
 
 	return (
 		<View style={isLargeText ? styles.stacked : styles.row}>
-			<Text variant={titleVariant} style={isLargeText ? styles.stackedTitle : layoutStyles.fill}>
+			<Text
+				variant={titleVariant}
+				numberOfLines={MAX_TITLE_LINE_COUNT}
+				style={isLargeText ? styles.stackedTitle : layoutStyles.fill}
+			>
 				{title}
 			</Text>
 			<PollStatusChip status={status} />

@@ -4,11 +4,11 @@ import QRCode from 'react-native-qrcode-svg';
 import { borderRadius, qrCodeColors, sizes } from '../theme/theme';
 
 // Scanners need a light margin of four modules.
-const QUIET_ZONE_WIDTH = 28;
+const QUIET_ZONE_WIDTH_DP = 28;
 
 export function QrCard({ value, label }: { value: string; label: string }): ReactElement {
 	const [cardWidth, setCardWidth] = useState(Infinity);
-	const size = Math.min(sizes.qrCodeSize, cardWidth - 2 * QUIET_ZONE_WIDTH);
+	const size = Math.min(sizes.qrCodeSize, cardWidth - 2 * QUIET_ZONE_WIDTH_DP);
 
 	return (
 		<View
@@ -34,7 +34,7 @@ export function QrCard({ value, label }: { value: string; label: string }): Reac
 const styles = StyleSheet.create({
 	card: {
 		alignItems: 'center',
-		paddingVertical: QUIET_ZONE_WIDTH,
+		paddingVertical: QUIET_ZONE_WIDTH_DP,
 		borderRadius: borderRadius.large,
 		backgroundColor: qrCodeColors.background,
 	},

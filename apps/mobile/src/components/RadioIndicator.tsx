@@ -4,7 +4,7 @@ import { useAppTheme } from '../theme/theme';
 import { Icon } from './Icon';
 import { getCircleStyle } from './layoutStyles';
 
-const INDICATOR_SIZE = 24;
+const INDICATOR_SIZE_DP = 24;
 
 export function RadioIndicator({ isSelected }: { isSelected: boolean }): ReactElement {
 	const { colors } = useAppTheme();
@@ -13,7 +13,7 @@ export function RadioIndicator({ isSelected }: { isSelected: boolean }): ReactEl
 		: { borderWidth: 2, borderColor: colors.outline };
 
 	return (
-		<View style={[getCircleStyle(INDICATOR_SIZE), colorStyle]}>
+		<View style={[getCircleStyle(INDICATOR_SIZE_DP), colorStyle]}>
 			{isSelected && <Icon name="check-bold" size={16} color="onPrimary" />}
 		</View>
 	);

@@ -7,7 +7,7 @@ import { layoutStyles } from './layoutStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const SEGMENT_HEIGHT = 44;
+const SEGMENT_HEIGHT_DP = 44;
 
 interface SegmentedControlProps<Value extends string> {
 	label: string;
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
 		alignItems: 'center',
 		justifyContent: 'center',
 		gap: spacing.small,
-		minHeight: SEGMENT_HEIGHT,
+		minHeight: SEGMENT_HEIGHT_DP,
 		paddingHorizontal: spacing.small,
 		paddingVertical: spacing.extraSmall,
 	},

@@ -6,9 +6,9 @@ import { getCircleStyle, layoutStyles } from './layoutStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const TRACK_WIDTH = 48;
-const TRACK_PADDING = 3;
-const THUMB_SIZE = 22;
+const TRACK_WIDTH_DP = 48;
+const TRACK_PADDING_DP = 3;
+const THUMB_SIZE_DP = 22;
 
 interface SwitchRowProps {
 	label: string;
@@ -30,7 +30,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
 	const { colors } = useAppTheme();
 	const translateX = useAnimatedTransition(
-		value ? TRACK_WIDTH - 2 * TRACK_PADDING - THUMB_SIZE : 0,
+		value ? TRACK_WIDTH_DP - 2 * TRACK_PADDING_DP - THUMB_SIZE_DP : 0,
 	);
 	const trackColor = value ? colors.primary : colors.outline;
 	const thumbColor = value ? colors.onPrimary : colors.surface;
@@ -54,7 +54,7 @@ export function SwitchRow({
 			<View style={[styles.track, { backgroundColor: trackColor }, isDisabled && styles.disabled]}>
 				<Animated.View
 					style={[
-						getCircleStyle(THUMB_SIZE),
+						getCircleStyle(THUMB_SIZE_DP),
 						{ backgroundColor: thumbColor, transform: [{ translateX }] },
 					]}
 				/>
@@ -65,6 +65,6 @@ export function SwitchRow({
 
 const styles = StyleSheet.create({
 	row: { minHeight: sizes.touchTarget, paddingVertical: spacing.extraSmall },
-	track: { width: TRACK_WIDTH, padding: TRACK_PADDING, borderRadius: borderRadius.full },
+	track: { width: TRACK_WIDTH_DP, padding: TRACK_PADDING_DP, borderRadius: borderRadius.full },
 	disabled: { opacity: 0.38 },
 });

@@ -7,10 +7,15 @@ import {
 	View,
 	type ViewStyle,
 } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { borderRadius, sizes, spacing, useAppTheme } from '../theme/theme';
 import { CharacterCounter } from './CharacterCounter';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
+
+const FOCUSED_BORDER_WIDTH_DP = 2;
+/** Beyond this length, a counter inside the field moves below the text to give it the full width. */
+const MAX_INLINE_COUNTER_TEXT_LENGTH = 48;
 
 interface TextFieldProps extends TextInputProps {
 	label: string;
@@ -42,44 +47,54 @@ export function TextField({
 		characterLimit === undefined ? undefined : (
 			<CharacterCounter text={inputProps.value} limit={characterLimit} />
 		);
+	const innerCounter = isLabelHidden && counter;
+	const isCounterInline =
+		!useIsLargeText() && inputProps.value.length <= MAX_INLINE_COUNTER_TEXT_LENGTH;
 	const focusColor = isFocused ? colors.primary : colors.outline;
 	// The outline is a separate layer, so that its width does not move the text.
 	const outlineStyle = {
 		backgroundColor: colors.surface,
 		borderColor: error ? colors.error : focusColor,
-		borderWidth: isFocused || error ? 2 : 1,
+		borderWidth: isFocused || error ? FOCUSED_BORDER_WIDTH_DP : 1,
 		borderRadius: cornerRadius,
 	};
 
 	return (
 		<View style={[styles.container, containerStyle]}>
 			{!isLabelHidden && <FieldLabel label={label} detail={counter} />}
-			<View style={styles.row}>
+			<View>
 				<View style={[StyleSheet.absoluteFill, outlineStyle]} />
-				<TextInput
-					aria-label={label}
-					placeholderTextColor={colors.onSurfaceVariant}
-					cursorColor={colors.primary}
-					scrollEnabled={false}
-					{...inputProps}
-					onFocus={(event) => {
-						setIsFocused(true);
-						inputProps.onFocus?.(event);
-					}}
-					onBlur={(event) => {
-						setIsFocused(false);
-						inputProps.onBlur?.(event);
-					}}
-					style={[
-						styles.input,
-						fonts.bodyLarge,
-						styles.inputText,
-						{ color: colors.onSurface },
-						inputProps.style,
-					]}
-				/>
-				{isLabelHidden && counter && <View style={styles.counter}>{counter}</View>}
-				{trailing}
+				<View style={styles.row}>
+					<TextInput
+						aria-label={label}
+						placeholderTextColor={colors.onSurfaceVariant}
+						cursorColor={colors.primary}
+						scrollEnabled={false}
+						{...inputProps}
+						onFocus={(event) => {
+							setIsFocused(true);
+							inputProps.onFocus?.(event);
+						}}
+						onBlur={(event) => {
+							setIsFocused(false);
+							inputProps.onBlur?.(event);
+						}}
+						style={[
+							styles.input,
+							fonts.bodyLarge,
+							styles.inputText,
+							{ color: colors.onSurface },
+							inputProps.style,
+						]}
+					/>
+					{innerCounter && isCounterInline && (
+						<View style={styles.inlineCounter}>{innerCounter}</View>
+					)}
+					{trailing}
+				</View>
+				{innerCounter && !isCounterInline && inputProps.value !== '' && (
+					<View style={styles.stackedCounter}>{innerCounter}</View>
+				)}
 			</View>
 			{error !== undefined && <FieldError message={error} />}
 		</View>
@@ -90,15 +105,20 @@ const styles = StyleSheet.create({
 	container: { gap: spacing.small },
 	row: { flexDirection: 'row', alignItems: 'center' },
 	input: {
-		position: 'relative',
 		flex: 1,
 		minWidth: 0,
-		minHeight: sizes.inputHeight,
+		minHeight: sizes.inputHeight - 2 * FOCUSED_BORDER_WIDTH_DP,
+		marginVertical: FOCUSED_BORDER_WIDTH_DP,
 		paddingHorizontal: 14,
-		paddingTop: 14,
-		paddingBottom: 14,
+		paddingTop: spacing.medium,
+		paddingBottom: spacing.medium,
 	},
 	// iOS draws the text of an input off centre when the line is taller than the font needs.
 	inputText: { lineHeight: 20 },
-	counter: { paddingEnd: 14 },
+	inlineCounter: { paddingEnd: 14 },
+	stackedCounter: {
+		alignItems: 'flex-end',
+		paddingEnd: spacing.large,
+		paddingBottom: spacing.small,
+	},
 });

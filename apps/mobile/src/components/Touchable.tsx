@@ -7,6 +7,7 @@ import {
 	type ViewStyle,
 } from 'react-native';
 import { type Action, useAsyncAction } from '../hooks/useAsyncAction';
+import { useDoubleTapGuard } from '../providers/DoubleTapProvider';
 
 interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
 	onPress: Action;
@@ -22,13 +23,14 @@ export function Touchable({
 	...pressableProps
 }: TouchableProps): ReactElement {
 	const { run, isPending } = useAsyncAction(onPress);
+	const handlePress = useDoubleTapGuard(run);
 
 	return (
 		<Pressable
 			role="button"
 			aria-busy={isPending}
 			{...pressableProps}
-			onPress={run}
+			onPress={handlePress}
 			style={({ pressed }) => [style, pressed && styles.pressed]}
 		>
 			{typeof children === 'function' ? children(isPending) : children}

@@ -18,12 +18,7 @@ export function usePermission(name: PermissionName): Permission {
 	const [status, setStatus] = useState<PermissionStatus>();
 
 	useEffect(() => {
-		permissions.checkPermission(name).then((checked) => {
-			// On Android only a request reports `blocked`. A check reports it as `denied`.
-			setStatus((previous) =>
-				previous === 'blocked' && checked === 'denied' ? previous : checked,
-			);
-		}, showError);
+		permissions.checkPermission(name).then(setStatus, showError);
 	}, [permissions, name, activationCount, showError]);
 
 	const request = useCallback(async () => {

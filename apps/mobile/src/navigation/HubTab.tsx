@@ -54,8 +54,6 @@ export function HubTab({ name, isSelected, unreadCount, onPress }: HubTabProps):
 				variant={isSelected ? 'labelMedium' : 'labelSmall'}
 				color={color}
 				maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-				numberOfLines={1}
-				adjustsFontSizeToFit
 			>
 				{label}
 			</Text>
@@ -65,7 +63,7 @@ export function HubTab({ name, isSelected, unreadCount, onPress }: HubTabProps):
 
 const styles = StyleSheet.create({
 	tab: {
-		flex: 1,
+		flexGrow: 1,
 		alignItems: 'center',
 		gap: 3,
 		minHeight: sizes.tabBarHeight,

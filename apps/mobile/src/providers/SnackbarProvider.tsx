@@ -62,7 +62,7 @@ export function useSnackbar(): SnackbarControls {
 }
 
 const styles = StyleSheet.create({
-	// Clears the tab bar or a pinned button.
-	wrapper: { bottom: sizes.buttonHeight + spacing.extraLarge },
+	// Clears the tab bar or a pinned button with its footnote.
+	wrapper: { bottom: sizes.buttonHeight + 2 * spacing.extraLarge },
 	snackbar: { marginHorizontal: spacing.large, borderRadius: borderRadius.medium },
 });

@@ -1,5 +1,5 @@
 import type { ChatMessageView } from '@hallvote/engine';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { engineUpdated } from './engineUpdated';
 
 export const MAX_CHAT_MESSAGE_COUNT = 1_000;
@@ -23,7 +23,9 @@ function getOrCreateChat(state: ChatState, groupId: string): GroupChat {
 
 function addMessage(state: ChatState, message: ChatMessageView): void {
 	const chat = getOrCreateChat(state, message.groupId);
-	chat.messages = [message, ...chat.messages.slice(0, MAX_CHAT_MESSAGE_COUNT - 1)];
+	// Slicing the draft would create a proxy for every message.
+	const olderMessages = original(state)?.[message.groupId]?.messages ?? [];
+	chat.messages = [message, ...olderMessages.slice(0, MAX_CHAT_MESSAGE_COUNT - 1)];
 	if (!message.isOwn) chat.unreadCount = Math.min(chat.unreadCount + 1, MAX_CHAT_MESSAGE_COUNT);
 }
 

@@ -81,7 +81,7 @@ const typeScale = {
 
 export type TextVariant = keyof typeof typeScale;
 
-export type AppTheme = MD3Theme & {
+type AppTheme = MD3Theme & {
 	colors: Record<ColorName, string>;
 	avatarColors: AvatarPalette;
 };

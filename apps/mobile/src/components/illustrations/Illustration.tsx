@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 
-const MIN_REGULAR_WINDOW_HEIGHT_DP = 720;
 const MAX_COMPACT_HEIGHT_DP = 124;
 
 interface IllustrationProps {
 	width: number;
 	height: number;
-	/** By default a drawing shrinks in a short window or beside large text, to leave room for text. */
+	/** By default a drawing shrinks in a short window, so that the text below it stays in view. */
 	canShrinkVertically?: boolean;
 	children: ReactNode;
 }
@@ -20,8 +20,7 @@ export function Illustration({
 	canShrinkVertically = true,
 	children,
 }: IllustrationProps): ReactElement {
-	const { height: windowHeight, fontScale } = useWindowDimensions();
-	const isCompact = canShrinkVertically && windowHeight / fontScale < MIN_REGULAR_WINDOW_HEIGHT_DP;
+	const isCompact = useIsShortWindow() && canShrinkVertically;
 	const scale = isCompact ? Math.min(1, MAX_COMPACT_HEIGHT_DP / height) : 1;
 
 	return (

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useServices } from '../../providers/ServicesProvider';
 import { darkTheme, sizes, spacing } from '../../theme/theme';
 import { AppBar } from '../AppBar';
@@ -16,7 +17,7 @@ interface CameraLayoutProps {
 	instruction: string;
 	isCameraAllowed: boolean;
 	onCodeScanned(text: string): void;
-	notice: ReactNode;
+	notice: ReactElement | undefined;
 	footer: ReactNode;
 }
 
@@ -33,6 +34,8 @@ export function CameraLayout({
 	const { ScannerView } = useServices();
 	const isFocused = useIsFocused();
 	const [isTorchOn, setIsTorchOn] = useState(false);
+	// In a short window, the space below the viewfinder is out of view.
+	const isNoticeAbove = useIsShortWindow() && notice !== undefined;
 
 	const torchButton = (
 		<View style={styles.torch}>
@@ -60,13 +63,17 @@ export function CameraLayout({
 			</View>
 			<ScrollView bounces={false} overScrollMode="never" contentContainerStyle={styles.content}>
 				<View style={[styles.scrim, styles.aboveViewfinder]}>
-					<Text variant="titleMedium" color="onHeader" align="center">
-						{instruction}
-					</Text>
+					{isNoticeAbove ? (
+						notice
+					) : (
+						<Text variant="titleMedium" color="onHeader" align="center">
+							{instruction}
+						</Text>
+					)}
 				</View>
 				<Viewfinder />
 				<View style={[styles.scrim, styles.belowViewfinder]}>
-					<View style={styles.notice}>{notice}</View>
+					<View style={styles.notice}>{!isNoticeAbove && notice}</View>
 				</View>
 			</ScrollView>
 			<View style={styles.scrim}>
@@ -77,7 +84,7 @@ export function CameraLayout({
 }
 
 // Reserved so that a notice does not move the viewfinder.
-const NOTICE_HEIGHT = 84;
+const NOTICE_HEIGHT_DP = 84;
 
 const styles = StyleSheet.create({
 	screen: { flex: 1, backgroundColor: darkTheme.colors.surfaceVariant },
@@ -91,5 +98,5 @@ const styles = StyleSheet.create({
 		paddingBottom: spacing.extraLarge,
 	},
 	belowViewfinder: { flexGrow: 1.4, alignItems: 'center', paddingTop: spacing.extraLarge },
-	notice: { width: sizes.viewfinderSize, minHeight: NOTICE_HEIGHT },
+	notice: { width: sizes.viewfinderSize, minHeight: NOTICE_HEIGHT_DP },
 });

@@ -10,7 +10,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { borderRadius, MAX_BAR_FONT_SCALE, spacing } from '../../theme/theme';
 import { useChatComposer } from './useChatComposer';
 
-const MAX_INPUT_HEIGHT = 128;
+const MAX_INPUT_HEIGHT_DP = 104;
+const INPUT_MARGIN_DP = 6;
 
 const BLOCKER_CHIPS = {
 	tooLong: { tone: 'error', icon: 'alert-circle-outline' },
@@ -49,6 +50,7 @@ export function ChatComposer({ groupId }: { groupId: string }): ReactElement {
 					characterLimit={MAX_CHAT_TEXT_LENGTH}
 					multiline
 					scrollEnabled
+					hitSlop={INPUT_MARGIN_DP}
 					cornerRadius={borderRadius.extraLarge}
 					containerStyle={layoutStyles.fill}
 					style={styles.input}
@@ -70,5 +72,14 @@ const styles = StyleSheet.create({
 	composer: { paddingHorizontal: spacing.large, paddingBottom: spacing.medium },
 	blocker: { alignItems: 'center', paddingVertical: spacing.small },
 	row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.small },
-	input: { maxHeight: MAX_INPUT_HEIGHT, paddingStart: spacing.large, paddingEnd: spacing.small },
+	// The margin keeps scrolled text inside the rounded corners.
+	input: {
+		minHeight: 0,
+		marginVertical: INPUT_MARGIN_DP,
+		paddingTop: spacing.small,
+		paddingBottom: spacing.small,
+		maxHeight: MAX_INPUT_HEIGHT_DP,
+		paddingStart: spacing.large,
+		paddingEnd: spacing.small,
+	},
 });

@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Notice, type NoticeAction } from '../../components/Notice';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Permission } from '../../hooks/usePermission';
 import { useServices } from '../../providers/ServicesProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectConnectivity } from '../../store/selectors';
-import { spacing } from '../../theme/theme';
 
 interface BluetoothBannerProps {
 	groupId: string;
 	permission: Permission;
+	style?: StyleProp<ViewStyle>;
 }
 
 export function BluetoothBanner({
 	groupId,
 	permission,
+	style,
 }: BluetoothBannerProps): ReactElement | null {
 	const { t } = useTranslation('hub', { keyPrefix: 'bluetooth' });
 	const { permissions } = useServices();
@@ -39,7 +40,7 @@ export function BluetoothBanner({
 
 	const message = t(isRelayConnected ? 'relayOnly' : `${bluetooth}.message`);
 	return (
-		<View role="status" aria-live="polite" style={styles.banner}>
+		<View role="status" aria-live="polite" style={style}>
 			<Notice
 				tone={isRelayConnected ? 'warning' : 'error'}
 				icon="bluetooth-off"
@@ -51,7 +52,3 @@ export function BluetoothBanner({
 		</View>
 	);
 }
-
-const styles = StyleSheet.create({
-	banner: { paddingHorizontal: spacing.large, paddingTop: spacing.large },
-});

@@ -28,7 +28,12 @@ export function GroupCodeCard({
 			<View style={layoutStyles.row}>
 				<GroupIcon group={group} size={48} />
 				<View style={styles.heading}>
-					<Text variant="titleLarge" color="onHeader" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+					<Text
+						variant="titleLarge"
+						color="onHeader"
+						numberOfLines={2}
+						maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+					>
 						{group.name}
 					</Text>
 					<Text color="onHeaderVariant" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>

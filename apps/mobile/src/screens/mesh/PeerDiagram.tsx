@@ -6,7 +6,7 @@ import { PhoneSymbol } from '../../components/illustrations/PhoneSymbol';
 import { useAppTheme } from '../../theme/theme';
 import { SIGNAL_APPEARANCES, type SignalStrength } from './signalStrength';
 
-const DIAGRAM_SIZE = 286;
+const DIAGRAM_SIZE_DP = 286;
 const FIRST_PEER_ANGLE_RADIANS = -0.44;
 
 function PeerNode({ strength, angle }: { strength: SignalStrength; angle: number }): ReactElement {
@@ -38,8 +38,8 @@ export function PeerDiagram({ peerStrengths }: { peerStrengths: SignalStrength[]
 	const { strong, good, weak } = SIGNAL_APPEARANCES;
 
 	return (
-		<Illustration width={DIAGRAM_SIZE} height={DIAGRAM_SIZE} canShrinkVertically={false}>
-			<G transform={`translate(${DIAGRAM_SIZE / 2} ${DIAGRAM_SIZE / 2})`}>
+		<Illustration width={DIAGRAM_SIZE_DP} height={DIAGRAM_SIZE_DP} canShrinkVertically={false}>
+			<G transform={`translate(${DIAGRAM_SIZE_DP / 2} ${DIAGRAM_SIZE_DP / 2})`}>
 				<Circle r={weak.ringRadius} stroke={colors.outlineVariant} />
 				<Circle r={good.ringRadius} fill={colors.primaryTint} />
 				<Circle r={strong.ringRadius} fill={colors.primaryContainer} />

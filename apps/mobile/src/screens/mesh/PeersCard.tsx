@@ -20,9 +20,7 @@ export function PeersCard({ peers }: Pick<ConnectivityView, 'peers'>): ReactElem
 				{t('peers.title', { count: peers.length })}
 			</Text>
 			<Text color="onSurfaceVariant">{t('peers.message', { count: peers.length })}</Text>
-			<View style={styles.diagram}>
-				<PeerDiagram peerStrengths={peerStrengths} />
-			</View>
+			<PeerDiagram peerStrengths={peerStrengths} />
 			<View accessible style={styles.legend}>
 				{SIGNAL_STRENGTHS.map((strength) => {
 					const { fill, stroke } = SIGNAL_APPEARANCES[strength];
@@ -47,7 +45,6 @@ export function PeersCard({ peers }: Pick<ConnectivityView, 'peers'>): ReactElem
 }
 
 const styles = StyleSheet.create({
-	diagram: { marginVertical: -2 },
 	legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 20 },
 	legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 	swatch: { ...getCircleStyle(12), borderWidth: 1.5 },

@@ -1,9 +1,9 @@
 import type { PollView } from '@hallvote/engine';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
-import { useDiscardConfirmation, useDiscardDialog } from '../../hooks/useDiscardConfirmation';
+import { useRemovalConfirmation } from '../../hooks/useRemovalConfirmation';
 import { useConfirmation } from '../../providers/ConfirmationProvider';
 import { useEngine } from '../../providers/EngineProvider';
 import { useAppSelector } from '../../store/hooks';
@@ -31,20 +31,35 @@ export function BallotScreen({ poll, onFinish }: BallotScreenProps): ReactElemen
 	const { blocker } = geofenceCheck;
 	const form = useBallotForm(poll);
 	const confirm = useConfirmation();
-	const discardDialog = useDiscardDialog();
-	useDiscardConfirmation(form.hasUnsentText);
+	const discardDialog = {
+		title: t('discard.title'),
+		message: t('discard.message'),
+		confirmLabel: t('discard.confirm'),
+		cancelLabel: t('discard.cancel'),
+		isDestructive: true,
+	};
+	useRemovalConfirmation(form.hasUnsentChanges, discardDialog);
+
+	// A fix takes seconds. Changing the choice or leaving the ballot meanwhile cancels the vote.
+	const isSubmissionCancelledRef = useRef(false);
+	useEffect(() => {
+		return () => {
+			isSubmissionCancelledRef.current = true;
+		};
+	}, [form.choice]);
 
 	async function submitVote(): Promise<void> {
 		const choice = form.validateChoice();
 		if (!choice) return;
+		isSubmissionCancelledRef.current = false;
 		const position = geofence ? await geofenceCheck.getPositionInside() : undefined;
-		if (geofence && !position) return;
+		if (isSubmissionCancelledRef.current || (geofence && !position)) return;
 		await engine.castVote(poll.groupId, poll.id, choice, position);
 		onFinish();
 	}
 
 	async function keepVote(): Promise<void> {
-		if (!form.hasUnsentText || (await confirm(discardDialog))) onFinish();
+		if (!form.hasUnsentChanges || (await confirm(discardDialog))) onFinish();
 	}
 
 	const submitButton = (

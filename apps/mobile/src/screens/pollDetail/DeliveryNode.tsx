@@ -4,7 +4,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { getCircleStyle } from '../../components/layoutStyles';
 import { type ColorName, sizes, useAppTheme } from '../../theme/theme';
 
-export const HALO_SIZE = 36;
+export const HALO_SIZE_DP = 36;
 
 export type DeliveryNodeStatus = 'completed' | 'waiting' | 'skipped' | 'pending';
 
@@ -36,7 +36,7 @@ export function DeliveryNode({ status, isCurrent }: DeliveryNodeProps): ReactEle
 	const haloColor = status === 'waiting' ? colors.onHeader : colors.accent;
 
 	return (
-		<View style={getCircleStyle(HALO_SIZE)}>
+		<View style={getCircleStyle(HALO_SIZE_DP)}>
 			{isCurrent && <View style={[styles.halo, { backgroundColor: haloColor }]} />}
 			<View style={[styles.node, { backgroundColor: colors[fill], borderColor: colors[stroke] }]}>
 				{icon && <Icon {...icon} size={15} />}
@@ -46,6 +46,6 @@ export function DeliveryNode({ status, isCurrent }: DeliveryNodeProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-	halo: { ...getCircleStyle(HALO_SIZE), position: 'absolute', opacity: 0.26 },
+	halo: { ...getCircleStyle(HALO_SIZE_DP), position: 'absolute', opacity: 0.26 },
 	node: { ...getCircleStyle(sizes.deliveryNodeSize), borderWidth: 2 },
 });

@@ -7,9 +7,9 @@ import { useAnimatedTransition } from '../../hooks/useAnimatedTransition';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing, useAppTheme } from '../../theme/theme';
 import { DELIVERY_STEPS, type DeliveryStep } from '../polls/deliverySteps';
-import { DeliveryNode, type DeliveryNodeStatus, HALO_SIZE } from './DeliveryNode';
+import { DeliveryNode, type DeliveryNodeStatus, HALO_SIZE_DP } from './DeliveryNode';
 
-const LINE_WIDTH = 3;
+const LINE_WIDTH_DP = 3;
 const LAST_STEP_INDEX = DELIVERY_STEPS.length - 1;
 
 interface DeliveryTrackProps {
@@ -47,18 +47,24 @@ export function DeliveryTrack({ currentStep, peerCount }: DeliveryTrackProps): R
 		>
 			<View style={styles.steps}>
 				<View style={styles.line}>
-					<Svg width="100%" height={LINE_WIDTH}>
-						<Line
-							x1="0"
-							x2="100%"
-							y1="50%"
-							y2="50%"
-							stroke={colors.onHeaderVariant}
-							strokeWidth={2.4}
-							strokeLinecap="round"
-							strokeDasharray="0.1 7"
-						/>
-					</Svg>
+					{DELIVERY_STEPS.slice(1).map((step, index) => (
+						<View key={step} style={styles.segment}>
+							{index >= currentIndex && (
+								<Svg width="100%" height={LINE_WIDTH_DP}>
+									<Line
+										x1={LINE_WIDTH_DP}
+										x2="100%"
+										y1="50%"
+										y2="50%"
+										stroke={colors.onHeaderVariant}
+										strokeWidth={2.4}
+										strokeLinecap="round"
+										strokeDasharray="0.1 7"
+									/>
+								</Svg>
+							)}
+						</View>
+					))}
 					<Animated.View
 						style={[
 							styles.completedLine,
@@ -94,8 +100,15 @@ export function DeliveryTrack({ currentStep, peerCount }: DeliveryTrackProps): R
 const styles = StyleSheet.create({
 	// Four equal columns span the whole card. The line joins the centres of the outer two.
 	steps: { flexDirection: 'row', marginTop: spacing.medium, marginHorizontal: -20 },
-	line: { position: 'absolute', top: (HALO_SIZE - LINE_WIDTH) / 2, start: '12.5%', width: '75%' },
-	completedLine: { position: 'absolute', height: LINE_WIDTH },
+	segment: { flex: 1, marginHorizontal: HALO_SIZE_DP / 2 },
+	line: {
+		position: 'absolute',
+		flexDirection: 'row',
+		top: (HALO_SIZE_DP - LINE_WIDTH_DP) / 2,
+		start: '12.5%',
+		width: '75%',
+	},
+	completedLine: { position: 'absolute', height: LINE_WIDTH_DP },
 	step: { flex: 1, alignItems: 'center', gap: 6 },
 	stepLabel: { alignSelf: 'stretch', marginHorizontal: -spacing.extraSmall },
 });

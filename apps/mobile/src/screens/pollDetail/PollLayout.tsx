@@ -5,8 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { PollStatusChip } from '../../components/PollStatusChip';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { usePermission } from '../../hooks/usePermission';
 import { spacing } from '../../theme/theme';
+import { BluetoothBanner } from '../hub/BluetoothBanner';
 import { DeliveryBanner } from './DeliveryBanner';
+
+/** A longer question gets smaller type, so that the first option stays in view. */
+const MAX_HEADLINE_LENGTH = 80;
 
 interface PollLayoutProps {
 	poll: PollView;
@@ -18,6 +23,7 @@ interface PollLayoutProps {
 /** What every state before the result shares: the delivery banner and the question. */
 export function PollLayout({ poll, subtitle, footer, children }: PollLayoutProps): ReactElement {
 	const { t } = useTranslation('ballot');
+	const bluetoothPermission = usePermission('bluetooth');
 
 	return (
 		<Screen
@@ -28,10 +34,16 @@ export function PollLayout({ poll, subtitle, footer, children }: PollLayoutProps
 			{poll.ownVote && (
 				<View style={styles.section}>
 					<DeliveryBanner poll={poll} ownVote={poll.ownVote} />
+					{poll.ownVote.delivery === 'queued' && (
+						<BluetoothBanner groupId={poll.groupId} permission={bluetoothPermission} />
+					)}
 				</View>
 			)}
 			<View style={styles.section}>
-				<Text role="heading" variant="headlineSmall">
+				<Text
+					role="heading"
+					variant={poll.title.length > MAX_HEADLINE_LENGTH ? 'titleLarge' : 'headlineSmall'}
+				>
 					{poll.title}
 				</Text>
 				{subtitle !== undefined && <Text color="onSurfaceVariant">{subtitle}</Text>}

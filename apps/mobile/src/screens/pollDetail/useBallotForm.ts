@@ -8,6 +8,7 @@ import {
 import { type RefObject, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 export interface BallotForm {
 	choice: Choice | undefined;
@@ -15,7 +16,7 @@ export interface BallotForm {
 	writeInText: string;
 	writeInError: string | undefined;
 	writeInInputRef: RefObject<TextInput | null>;
-	hasUnsentText: boolean;
+	hasUnsentChanges: boolean;
 	selectChoice(choice: Choice): void;
 	/** Returns the choice to cast, or else shows what is wrong with it. */
 	validateChoice(): Choice | undefined;
@@ -59,7 +60,7 @@ export function useBallotForm(poll: PollView): BallotForm {
 		writeInText,
 		writeInError: getWriteInError(),
 		writeInInputRef,
-		hasUnsentText: writeInText.trim() !== '' && writeInText !== castWriteInText,
+		hasUnsentChanges: !shallowEqual(choice, castChoice) || writeInText !== castWriteInText,
 		selectChoice,
 		validateChoice,
 	};

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { type ColorName, spacing, useAppTheme } from '../../theme/theme';
 import { DELIVERY_STEPS, type DeliveryStep, isDeliveryStep } from './deliverySteps';
 
-const NODE_SPACING = 14;
+const NODE_SPACING_DP = 14;
 
 const DELIVERY_COLORS: Record<DeliveryState, ColorName> = {
 	queued: 'warning',
@@ -39,17 +39,17 @@ function StepDots({
 	return (
 		<Svg width={52} height={10} viewBox="-5 -5 52 10">
 			<Path
-				d={`M0 0H${(DELIVERY_STEPS.length - 1) * NODE_SPACING}`}
+				d={`M0 0H${(DELIVERY_STEPS.length - 1) * NODE_SPACING_DP}`}
 				stroke={colors.outlineVariant}
 				strokeWidth={1.5}
 			/>
 			{stepIndex > 0 && (
-				<Path d={`M0 0H${stepIndex * NODE_SPACING}`} stroke={colors[color]} strokeWidth={2} />
+				<Path d={`M0 0H${stepIndex * NODE_SPACING_DP}`} stroke={colors[color]} strokeWidth={2} />
 			)}
 			{DELIVERY_STEPS.map((name, index) => (
 				<Circle
 					key={name}
-					cx={index * NODE_SPACING}
+					cx={index * NODE_SPACING_DP}
 					r={3.4}
 					fill={index <= stepIndex ? colors[color] : colors.surface}
 					stroke={index <= stepIndex ? colors[color] : colors.outline}

@@ -34,7 +34,10 @@ export function PollOpenedBanner({
 	return (
 		<Card
 			role="alert"
-			style={[styles.banner, { top, boxShadow: `0 8px 24px -4px ${colors.backdrop}` }]}
+			style={[
+				styles.banner,
+				{ top, borderColor: colors.primaryMuted, boxShadow: `0 8px 24px -4px ${colors.backdrop}` },
+			]}
 		>
 			<View style={styles.row}>
 				<GroupIcon group={group} size={44} />

@@ -4,7 +4,7 @@ import { LogoMark } from '../../components/illustrations/LogoMark';
 import { layoutStyles } from '../../components/layoutStyles';
 import { useAppTheme } from '../../theme/theme';
 
-const LOGO_SIZE = 120;
+const LOGO_SIZE_DP = 120;
 
 /** Continues the native launch screen. It has no text, because the language may not be loaded. */
 export function LaunchScreen(): ReactElement {
@@ -19,7 +19,7 @@ export function LaunchScreen(): ReactElement {
 			style={[layoutStyles.fill, layoutStyles.centered, { backgroundColor: colors.header }]}
 		>
 			<StatusBar barStyle="light-content" backgroundColor={colors.header} />
-			<LogoMark size={LOGO_SIZE} />
+			<LogoMark size={LOGO_SIZE_DP} />
 		</View>
 	);
 }

@@ -14,7 +14,7 @@ export const about = {
 		members: {
 			title: 'Members',
 			message:
-				'They see polls, published results and chat. Their phones carry other people’s votes, so a member with a modified app can read those votes, though not any names.',
+				'They see polls, published results and chat. Their phones carry other people’s votes, so a member with a modified app can read votes and running counts, though not any names.',
 		},
 		admins: {
 			title: 'Admins',
@@ -24,7 +24,7 @@ export const about = {
 		relay: {
 			title: 'The relay',
 			message:
-				'It stores encrypted data that it can’t read. Whoever runs it can tell when phones send something, how much, and from which internet address.',
+				'It stores encrypted data that it can’t read without the invite. Whoever runs it can tell when phones send something, how much, and from which internet address.',
 		},
 		outsiders: {
 			title: 'Anyone nearby',

@@ -21,6 +21,12 @@ export const ballot = {
 	keepVote: 'Keep my vote',
 	ownVote: 'Your vote',
 	ownWriteIn: 'Your write-in',
+	discard: {
+		title: 'Discard your choice?',
+		message: 'It doesn’t count until you submit it.',
+		confirm: 'Discard',
+		cancel: 'Back to the ballot',
+	},
 	banner: {
 		queued: { title: 'Your vote is saved', message: 'It goes out as soon as it can.' },
 		relayed: { title: 'Your vote is on its way', message: 'It has left this phone.' },
@@ -44,8 +50,7 @@ export const ballot = {
 		},
 		unconfirmed: {
 			title: 'Your vote is not confirmed',
-			message:
-				'This phone keeps asking whether it was counted. Stay near the group with the app open.',
+			message: 'Keep the app open. It’s still asking the admin whether your vote was counted.',
 		},
 	},
 	closed: {

@@ -22,7 +22,7 @@ export const common = {
 	startup: {
 		failureTitle: 'Hallvote couldn’t start',
 		failureMessage:
-			'Your groups and votes couldn’t be read. Nothing was deleted. Check that the phone has free space, then try again.',
+			'Your groups and votes couldn’t be read. Nothing was deleted. Free up some space, then try again.',
 	},
 	recovery: {
 		title: 'This screen stopped working',

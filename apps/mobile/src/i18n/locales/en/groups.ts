@@ -17,7 +17,7 @@ export const groups = {
 		title: 'Create a group',
 		submit: 'Create group',
 		nameLabel: 'Group name',
-		namePlaceholder: 'Your association or event',
+		namePlaceholder: 'Your association',
 		nameEmpty: 'Give the group a name.',
 		relayLabel: 'Use the relay',
 		relaySummary: 'Also send votes over the internet',

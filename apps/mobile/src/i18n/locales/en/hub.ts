@@ -20,7 +20,7 @@ export const hub = {
 	},
 	rationale: {
 		title: 'Hallvote needs Bluetooth',
-		subtitle: 'Your phone will ask you to allow it next.',
+		subtitle: 'Your phone asks for permission next. Older phones call it location access.',
 		offline: {
 			title: 'Works with no signal',
 			message: 'Polls and votes pass from phone to phone.',

@@ -17,7 +17,7 @@ export const about: Translation<typeof english> = {
 		members: {
 			title: 'Miembros',
 			message:
-				'Ven las votaciones, los resultados publicados y el chat. Sus teléfonos transportan votos ajenos, así que un miembro con una app modificada puede leer esos votos, aunque sin nombres.',
+				'Ven las votaciones, los resultados publicados y el chat. Sus teléfonos transportan votos ajenos, así que un miembro con una app modificada puede leer los votos y el recuento en curso, aunque sin nombres.',
 		},
 		admins: {
 			title: 'Admins',
@@ -27,7 +27,7 @@ export const about: Translation<typeof english> = {
 		relay: {
 			title: 'El repetidor',
 			message:
-				'Guarda datos cifrados que no puede leer. Quien lo gestiona puede saber cuándo envían algo los teléfonos, cuánto y desde qué dirección de internet.',
+				'Guarda datos cifrados que no puede leer sin la invitación. Quien lo gestiona puede saber cuándo envían algo los teléfonos, cuánto y desde qué dirección de internet.',
 		},
 		outsiders: {
 			title: 'Quien esté cerca',

@@ -24,6 +24,12 @@ export const ballot: Translation<typeof english> = {
 	keepVote: 'Mantener mi voto',
 	ownVote: 'Tu voto',
 	ownWriteIn: 'Tu respuesta libre',
+	discard: {
+		title: '¿Descartar tu elección?',
+		message: 'No cuenta hasta que la envíes.',
+		confirm: 'Descartar',
+		cancel: 'Volver a la papeleta',
+	},
 	banner: {
 		queued: { title: 'Tu voto está guardado', message: 'Saldrá en cuanto sea posible.' },
 		relayed: { title: 'Tu voto va en camino', message: 'Ya ha salido de este teléfono.' },
@@ -47,8 +53,7 @@ export const ballot: Translation<typeof english> = {
 		},
 		unconfirmed: {
 			title: 'Tu voto no está confirmado',
-			message:
-				'Este teléfono sigue preguntando si se contó. Quédate cerca del grupo con la app abierta.',
+			message: 'Deja la app abierta. Sigue preguntando al administrador si tu voto se contó.',
 		},
 	},
 	closed: {

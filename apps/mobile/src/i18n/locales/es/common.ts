@@ -25,7 +25,7 @@ export const common: Translation<typeof english> = {
 	startup: {
 		failureTitle: 'Hallvote no pudo iniciarse',
 		failureMessage:
-			'No se pudieron leer tus grupos y votos. No se ha borrado nada. Comprueba que el teléfono tiene espacio libre y vuelve a intentarlo.',
+			'No se pudieron leer tus grupos y votos. No se ha borrado nada. Libera espacio y vuelve a intentarlo.',
 	},
 	recovery: {
 		title: 'Esta pantalla dejó de funcionar',

@@ -20,7 +20,7 @@ export const groups: Translation<typeof english> = {
 		title: 'Crear un grupo',
 		submit: 'Crear grupo',
 		nameLabel: 'Nombre del grupo',
-		namePlaceholder: 'Tu asociación o evento',
+		namePlaceholder: 'Tu asociación',
 		nameEmpty: 'Ponle un nombre al grupo.',
 		relayLabel: 'Usar el repetidor',
 		relaySummary: 'Envía los votos también por internet',

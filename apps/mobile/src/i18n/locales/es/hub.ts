@@ -23,7 +23,7 @@ export const hub: Translation<typeof english> = {
 	},
 	rationale: {
 		title: 'Hallvote necesita Bluetooth',
-		subtitle: 'A continuación, tu teléfono te pedirá permiso.',
+		subtitle: 'Tu teléfono te pedirá permiso. Los más antiguos lo llaman acceso a la ubicación.',
 		offline: {
 			title: 'Funciona sin cobertura',
 			message: 'Los votos pasan de teléfono en teléfono.',

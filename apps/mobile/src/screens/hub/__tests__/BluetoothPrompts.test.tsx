@@ -26,6 +26,16 @@ describe('BluetoothPrompts', () => {
 		expect(app.device.promptedPermissions).toEqual(['bluetooth']);
 	});
 
+	it('does not repeat the reason when the hub is opened again', async () => {
+		const { app } = await launchHub('unauthorized', 'denied');
+		await app.press('Not now');
+
+		await app.press('Back');
+		await app.press(/^Board,/);
+
+		expect(screen.queryByText('Hallvote needs Bluetooth')).toBeNull();
+	});
+
 	it('can still prompt from the banner after Not now', async () => {
 		const { app } = await launchHub('unauthorized', 'denied');
 		await app.press('Not now');

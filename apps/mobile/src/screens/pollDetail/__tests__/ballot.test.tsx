@@ -67,6 +67,15 @@ describe('ballot', () => {
 		expect(screen.queryByRole('progressbar', { name: 'Delivery' })).toBeNull();
 	});
 
+	it('warns before leaving with a choice that was not submitted', async () => {
+		const { app } = await createBallotScenario();
+		await app.press('Yes', 'radio');
+
+		await app.press('Back');
+
+		expect(screen.getByText('It doesn’t count until you submit it.')).toBeOnTheScreen();
+	});
+
 	it('is replaced by a notice when the poll closes', async () => {
 		const { room, pollId } = await createBallotScenario();
 
@@ -125,7 +134,7 @@ describe('write-in', () => {
 		await app.typeText('Your answer', 'Ann Lee');
 
 		await app.pressHardwareBack();
-		await app.press('Keep editing');
+		await app.press('Back to the ballot');
 
 		expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('Ann Lee');
 	});

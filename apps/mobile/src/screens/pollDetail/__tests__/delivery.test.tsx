@@ -1,6 +1,12 @@
-import { NO } from '@hallvote/engine/test/TestRoom';
+import { NO, YES } from '@hallvote/engine/test/TestRoom';
 import { act, screen } from '@testing-library/react-native';
-import { createBallotScenario, launchInPoll, submitVote } from '../../../../test/scenarios';
+import {
+	createBallotScenario,
+	createMemberScenario,
+	issueCredentials,
+	launchInPoll,
+	submitVote,
+} from '../../../../test/scenarios';
 
 function getDeliveryTrack() {
 	return screen.getByRole('progressbar', { name: 'Delivery' });
@@ -14,6 +20,17 @@ describe('delivery banner', () => {
 		await submitVote(app, 'Yes');
 
 		expect(getDeliveryTrack()).toHaveAccessibilityValue({ text: 'Queued' });
+	});
+
+	it('names the cause if a vote is queued with Bluetooth off', async () => {
+		const { room, phone, app } = await createBallotScenario();
+		act(() => phone.transport.disconnect(room.admin.transport));
+		act(() => phone.transport.setState({ bluetooth: 'off', isStalled: false }));
+		await act(() => room.waitForDelivery());
+
+		await submitVote(app, 'Yes');
+
+		expect(screen.getByText('Bluetooth is off')).toBeOnTheScreen();
 	});
 
 	it('still shows Queued after a restart', async () => {
@@ -60,6 +77,33 @@ describe('delivery banner', () => {
 		expect(screen.getByRole('radio', { name: 'Yes' })).toBeChecked();
 	});
 
+	it('returns to the summary without a question if nothing was changed', async () => {
+		const { app } = await createBallotScenario();
+		await submitVote(app, 'Yes');
+		await app.press('Change vote');
+
+		await app.press('Keep my vote');
+
+		expect(screen.getByRole('button', { name: 'Change vote' })).toBeOnTheScreen();
+	});
+
+	it('follows a later vote with the same credential from another phone', async () => {
+		const { room, phone, app } = await createMemberScenario();
+		const [link] = await issueCredentials(room, 1);
+		await phone.engine.joinGroup(link);
+		const pollId = await room.openPoll();
+		phone.transport.disconnect(room.admin.transport);
+		await room.castVote(phone, pollId, YES);
+		await room.castVote(await room.addMember(link), pollId, NO);
+		phone.transport.connect(room.admin.transport);
+
+		await launchInPoll(app);
+		await app.advanceTime(30_000);
+		await app.press('Change vote');
+
+		expect(screen.getByRole('radio', { name: 'No' })).toBeChecked();
+	});
+
 	it('starts again for a recast', async () => {
 		const { room, phone, app } = await createBallotScenario();
 		await submitVote(app, 'Yes');
@@ -102,6 +146,21 @@ describe('published result', () => {
 		await app.advanceTime(30_000);
 
 		expect(screen.getByText('Your vote was not counted')).toBeOnTheScreen();
+	});
+
+	it('names the earlier choice that counted if a recast was late', async () => {
+		const { room, phone, app, pollId } = await createBallotScenario();
+		await act(async () => {
+			await room.castVote(phone, pollId, YES);
+			phone.transport.disconnect(room.admin.transport);
+			await room.closeAndPublish(pollId);
+			await room.castVote(phone, pollId, NO);
+		});
+
+		act(() => phone.transport.connect(room.admin.transport));
+		await app.advanceTime(30_000);
+
+		expect(screen.getByText('Your earlier vote, “Yes”, was counted.')).toBeOnTheScreen();
 	});
 
 	it('does not claim either way without a receipt from the publisher', async () => {

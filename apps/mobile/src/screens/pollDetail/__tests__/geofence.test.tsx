@@ -85,6 +85,18 @@ describe('geofenced poll', () => {
 		expect(phone.views.polls.get(pollId)?.ownVote?.choice.kind).toBe('abstain');
 	});
 
+	it('does not cast a choice that was changed while the fix was pending', async () => {
+		const { phone, app, pollId } = await launchGeofencedPoll();
+		app.device.locationResult = new Promise((resolve) => setTimeout(resolve, 5_000, createFix(0)));
+		await submitVote(app, 'Yes');
+
+		await app.press('No', 'radio');
+		await app.advanceTime(5_000);
+
+		expect(screen.getByRole('radio', { name: 'No' })).toBeChecked();
+		expect(phone.views.polls.get(pollId)?.ownVote).toBeNull();
+	});
+
 	it('refuses a voter who left after the ballot was shown', async () => {
 		const { phone, app, pollId } = await launchGeofencedPoll();
 		app.device.locationResult = createFix(1_000);
