@@ -6,7 +6,7 @@ import type { Route } from './Route';
 import type { UpstreamQueue } from './UpstreamQueue';
 
 export const INITIAL_RETRY_DELAY_MS = 10_000;
-export const MAX_RETRY_DELAY_MS = 80_000;
+const MAX_RETRY_DELAY_MS = 80_000;
 
 interface Retry {
 	attemptCount: number;

@@ -1,4 +1,4 @@
-import { getVoteIdPrefix, type VerifiedEvent } from '@hallvote/protocol';
+import type { VerifiedEvent } from '@hallvote/protocol';
 import type { GroupContext } from '../group/GroupContext';
 import type { MeshMessage } from '../group/meshMessage';
 import type { BeaconSender } from './BeaconSender';

@@ -53,7 +53,7 @@ it('exports the published result in the format of the extension', async () => {
 
 	await runCommand('--ballots', ballotsPath, '--export', exportPath);
 
-	expect(readFileSync(exportPath, 'utf8')).toMatch(/Result published[^]*Outcome: “Ann”/);
+	expect(readFileSync(exportPath, 'utf8')).toMatch(/Outcome: “Ann”[^]*Result published/);
 });
 
 it.each([
