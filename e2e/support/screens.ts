@@ -2,6 +2,7 @@ import { SAMPLE_GROUP_NAME } from '@hallvote/preview/voters/samplePolls';
 import { expect, type Page } from '@playwright/test';
 import { downloadSharedFile } from './files';
 import type { Phone } from './Phone';
+import { tapElement } from './tapElement';
 
 /** A phone's page or frame, or an element of it. */
 type Screen = Pick<Page, 'getByRole' | 'getByText'>;
@@ -31,11 +32,11 @@ export async function expectDeliveryState(screen: Screen, state: string) {
 }
 
 export async function tapButton(screen: Screen, name: string | RegExp) {
-	await getButton(screen, name).click();
+	await tapElement(getButton(screen, name));
 }
 
 export async function tapDialogButton(screen: Screen, name: string | RegExp) {
-	await getButton(screen.getByRole('alertdialog'), name).click();
+	await tapElement(getButton(screen.getByRole('alertdialog'), name));
 	await expect(screen.getByRole('alertdialog')).toBeHidden();
 }
 
@@ -44,12 +45,12 @@ export async function fillField(screen: Screen, name: string, text: string) {
 }
 
 export async function selectTab(screen: Screen, name: 'Polls' | 'Chat' | 'Mesh' | 'Admin') {
-	await screen.getByRole('tab', { name }).click();
+	await tapElement(screen.getByRole('tab', { name }));
 }
 
 export async function launchGroupHub(phone: Phone) {
 	const page = await phone.launchApp();
-	await getCard(page, SAMPLE_GROUP_NAME).click();
+	await tapElement(getCard(page, SAMPLE_GROUP_NAME));
 	return page;
 }
 
@@ -61,7 +62,7 @@ export async function launchAdminTab(phone: Phone) {
 
 export async function launchPoll(phone: Phone, pollTitle: string) {
 	const page = await launchGroupHub(phone);
-	await getCard(page, pollTitle).click();
+	await tapElement(getCard(page, pollTitle));
 	return page;
 }
 
@@ -79,7 +80,8 @@ export async function createGroup(
 ) {
 	await tapButton(screen, 'Create a group');
 	await fillField(screen, 'Group name', name);
-	await screen.getByRole('switch', { name: 'Use the relay' }).setChecked(options.isRelayEnabled);
+	if (!options.isRelayEnabled)
+		await tapElement(screen.getByRole('switch', { name: 'Use the relay' }));
 	await tapButton(screen, 'Create group');
 }
 
@@ -95,12 +97,12 @@ export async function openYesNoPoll(screen: Screen, title: string) {
 }
 
 export async function castVote(screen: Screen, optionLabel: string) {
-	await screen.getByRole('radio', { name: optionLabel, exact: true }).click();
+	await tapElement(screen.getByRole('radio', { name: optionLabel, exact: true }));
 	await tapButton(screen, 'Submit vote');
 }
 
 export async function castWriteIn(screen: Screen, text: string) {
-	await screen.getByRole('radio', { name: 'Write in an answer' }).click();
+	await tapElement(screen.getByRole('radio', { name: 'Write in an answer' }));
 	await fillField(screen, 'Your answer', text);
 	await tapButton(screen, 'Submit vote');
 }
@@ -108,7 +110,7 @@ export async function castWriteIn(screen: Screen, text: string) {
 /** Starts on the Admin tab, and returns the path of the exported file. */
 export async function exportResults(page: Page, formatLabel: 'Excel' | 'CSV' | 'JSON') {
 	await tapButton(page, 'Export');
-	await page.getByRole('radio', { name: formatLabel }).click();
+	await tapElement(page.getByRole('radio', { name: formatLabel }));
 	await tapButton(page, 'Share file');
 	return downloadSharedFile(page);
 }

@@ -15,6 +15,7 @@ import {
 	tapButton,
 } from '../support/screens';
 import { SAMPLE_POLLS, seedGroup, seedOpenPoll } from '../support/seeding';
+import { tapElement } from '../support/tapElement';
 
 const { agenda } = SAMPLE_POLLS;
 
@@ -49,7 +50,7 @@ test('acceptance 3: a vote reaches an admin who is out of range, through the pho
 	await expect(getVisibleText(voter.page, '1 nearby')).toBeVisible();
 	await expect(getTallyRow(admin.page, '0 voters so far')).toBeVisible();
 
-	await getCard(voter.page, agenda.title).click();
+	await tapElement(getCard(voter.page, agenda.title));
 	await castVote(voter.page, 'Yes');
 
 	await expect(getTallyRow(admin.page, 'Yes: 1 vote, 100%')).toBeVisible();

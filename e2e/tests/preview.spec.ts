@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { createGroup, getCard, getTallyRow, selectTab, tapButton } from '../support/screens';
 import { SAMPLE_POLLS } from '../support/seeding';
+import { tapElement } from '../support/tapElement';
 
 test.use({ viewport: { width: 1440, height: 900 } });
 
@@ -17,7 +18,7 @@ test('the sample meeting has a live tally of the simulated voters', async ({ pag
 	const voterCount = page.getByRole('status', { name: 'Simulated voters' });
 	await expect(voterCount).toHaveText('30', { timeout: 120_000 });
 	const admin = getPhoneScreen(page, 'A');
-	await getCard(admin, 'Riverside Co-op').click();
+	await tapElement(getCard(admin, 'Riverside Co-op'));
 	await selectTab(admin, 'Admin');
 	await tapButton(admin, `Tally: ${SAMPLE_POLLS.surplus.title}`);
 	await expect(getTallyRow(admin, '30 voters so far')).toBeVisible();

@@ -85,6 +85,7 @@ test('acceptance 7: a phone that joins over the network alone shows all open pol
 	await tapButton(await joiner.launchApp(), 'Scan to join');
 
 	await joiner.pointCameraAtQrCode(inviteLink);
+	await expect(joiner.page.getByRole('tab', { name: 'Polls' })).toBeVisible();
 
 	const openPollCards = joiner.page.getByRole('button', { name: ', Open, Not voted' });
 	await expect(openPollCards).toHaveCount(3, { timeout: 5_000 });

@@ -17,6 +17,7 @@ import {
 	tapDialogButton,
 } from '../support/screens';
 import { SAMPLE_POLLS, seedCredentials, seedGroup, seedOpenPoll } from '../support/seeding';
+import { tapElement } from '../support/tapElement';
 
 const { accounts } = SAMPLE_POLLS;
 const PIXELS_PER_POINT = 3;
@@ -45,7 +46,7 @@ test('a printed voter credential joins the group and votes in a poll that requir
 
 	await tapButton(await voter.launchApp(), 'Scan to join');
 	await voter.pointCameraAtQrCode(credentialLink);
-	await getCard(voter.page, accounts.title).click();
+	await tapElement(getCard(voter.page, accounts.title));
 	await castVote(voter.page, 'Yes');
 
 	await expect(getTallyRow(admin.page, 'Yes: 1 vote, 100%')).toBeVisible();

@@ -105,3 +105,15 @@ test('a vote that cannot be stored shows an error and no delivery state', async 
 	await tapButton(page, 'Back');
 	await expect(getCard(page, agenda.title)).toContainText('Not voted');
 });
+
+test('a double tap on Change vote leaves the ballot open', async ({ addPhone }) => {
+	const admin = await addPhone();
+	await seedOpenPoll(admin, await seedGroup(admin), agenda);
+	await castVote(await launchPoll(admin, agenda.title), 'Yes');
+	await expectDeliveryState(admin.page, 'Counted');
+	const page = await launchPoll(admin, agenda.title);
+
+	await getButton(page, 'Change vote').dblclick();
+
+	await expect(getButton(page, 'Submit vote')).toBeVisible();
+});
