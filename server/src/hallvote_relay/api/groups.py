@@ -12,6 +12,8 @@ from hallvote_relay.store.reader import read_receipts
 
 ICON_MEDIA_TYPE = "application/octet-stream"
 ICON_CONTENT = {ICON_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}
+# The HTTP cache of a phone would keep a response on disk after its user has left the group.
+NO_STORE_HEADERS = {"Cache-Control": "no-store"}
 
 IconHash = Annotated[
     str, Query(alias="hash", pattern="^[0-9a-f]{64}$", description="Hex SHA-256 of the body.")
@@ -30,9 +32,13 @@ async def post_events(
 
 @router.get("/events")
 async def get_events(
-    relay: CurrentRelay, group_id: AuthorizedGroupId, query: Annotated[EventQuery, Query()]
+    relay: CurrentRelay,
+    group_id: AuthorizedGroupId,
+    query: Annotated[EventQuery, Query()],
+    response: Response,
 ) -> EventPage:
     """Return one page of the events after `since`."""
+    response.headers.update(NO_STORE_HEADERS)
     return await relay.events.read_events(group_id, query.types, query.since)
 
 
@@ -64,4 +70,4 @@ async def get_icon(
 ) -> Response:
     """Return the encrypted icon that has this hash."""
     ciphertext = await read_icon(relay.database, group_id, bytes.fromhex(icon_hash))
-    return Response(ciphertext, media_type=ICON_MEDIA_TYPE)
+    return Response(ciphertext, media_type=ICON_MEDIA_TYPE, headers=NO_STORE_HEADERS)
