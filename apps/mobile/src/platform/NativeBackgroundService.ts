@@ -1,5 +1,7 @@
 import type { Logger } from '@hallvote/mesh';
+import { Platform } from 'react-native';
 import BackgroundActions from 'react-native-background-actions';
+import { requestNotifications } from 'react-native-permissions';
 import type { BackgroundService } from '../providers/PlatformServices';
 import type { PermissionObserver } from './NativePermissionService';
 
@@ -27,6 +29,8 @@ export class NativeBackgroundService implements BackgroundService {
 			this.isBluetoothGranted = status === 'granted';
 			void this.startService();
 		});
+		// iOS ends a task after about 30 s in the background, and the next screen lock needs a new one.
+		BackgroundActions.on('expiration', () => (this.isStarted = false));
 	}
 
 	async startTask(notification: TaskNotification): Promise<void> {
@@ -57,6 +61,19 @@ export class NativeBackgroundService implements BackgroundService {
 		} catch (error) {
 			this.isStarted = false;
 			this.logger.warn('Starting the background task failed', error);
+			return;
+		}
+		if (Platform.OS === 'android') await this.requestNotificationPermission();
+	}
+
+	/** From Android 13, the service runs without this permission, but its notification is hidden. */
+	private async requestNotificationPermission(): Promise<void> {
+		try {
+			const { status } = await requestNotifications();
+			// Android has discarded a notification that was posted before the grant.
+			if (status === 'granted' && this.notification) await BackgroundActions.updateNotification({});
+		} catch (error) {
+			this.logger.warn('Showing the notification of the background task failed', error);
 		}
 	}
 

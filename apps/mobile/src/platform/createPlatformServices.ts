@@ -9,7 +9,7 @@ import { createShareService } from './createShareService';
 import { fileService } from './fileService';
 import { GeofenceMapView } from './GeofenceMapView';
 import { keychainStorage } from './keychainStorage';
-import { locationService } from './locationService';
+import { locationService } from './location/locationService';
 import { NativeBackgroundService } from './NativeBackgroundService';
 import { NativePermissionService } from './NativePermissionService';
 import { systemEnvironment } from './systemEnvironment';
@@ -21,12 +21,14 @@ const DATABASE_NAME = 'hallvote';
 export function createPlatformServices(): PlatformServices {
 	const { logger } = systemEnvironment;
 	const permissions = new NativePermissionService(logger);
+	const bleAdapter = new NativeBleAdapter(permissions, logger);
 	return {
 		environment: systemEnvironment,
 		storage: createAsyncStorage(DATABASE_NAME),
 		secureStorage: keychainStorage,
 		verifier: verifyWithQuickCrypto,
-		bleAdapter: new NativeBleAdapter(permissions, logger),
+		bleAdapter,
+		observeScanBlocked: (listener) => bleAdapter.observeScanBlocked(listener),
 		relayNetwork: createRelayNetwork(getRelayUrl()),
 		permissions,
 		location: locationService,

@@ -5,6 +5,7 @@ import {
 	stat,
 	unlink,
 } from '@dr.pogodin/react-native-fs';
+import { EngineError } from '@hallvote/engine';
 import { fromBase64 } from '@hallvote/protocol';
 import {
 	type DocumentPickerResponse,
@@ -64,13 +65,18 @@ export const fileService: FileService = {
 			mediaType: 'photo',
 			maxWidth: MAX_ICON_SIZE_PIXELS,
 			maxHeight: MAX_ICON_SIZE_PIXELS,
+			// Below 1, this also makes the library convert a small WebP or HEIC file to JPEG.
 			quality: 0.8,
 			assetRepresentationMode: 'compatible',
 			includeBase64: true,
 		});
 		if (response.didCancel) return undefined;
-		const base64 = response.assets?.[0]?.base64;
+		const { base64, type } = response.assets?.[0] ?? {};
 		if (!base64) throw new Error(`launchImageLibrary failed with errorCode ${response.errorCode}`);
+		// Android converts a GIF too, although it still reports this type. iOS returns it unchanged.
+		if (Platform.OS === 'ios' && type === 'image/gif') {
+			throw new EngineError('iconInvalid', 'type is image/gif, expected image/jpg or image/png');
+		}
 		return fromBase64(base64);
 	},
 

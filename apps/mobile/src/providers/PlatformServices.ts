@@ -99,6 +99,11 @@ export interface PlatformServices {
 	verifier: SignatureVerifier;
 	/** Reports `unauthorized`, without prompting, until the Bluetooth permission is granted. */
 	bleAdapter: BleAdapter;
+	/**
+	 * Reports now, and on each change, whether Bluetooth scans fail because Location is switched off.
+	 * That happens only on Android 11 and earlier. Other phones can still connect to this one.
+	 */
+	observeScanBlocked?(listener: (isScanBlocked: boolean) => void): Unsubscribe;
 	relayNetwork: RelayNetwork;
 	permissions: PermissionService;
 	location: LocationService;

@@ -1,11 +1,13 @@
 import { nativeModules } from './nativeModules';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, DeviceEventEmitter } from 'react-native';
+import { requestNotifications } from 'react-native-permissions';
 import { NativeBackgroundService } from '../NativeBackgroundService';
 import { setPlatform } from './setPlatform';
 
-const { start, stop } = nativeModules.RNBackgroundActions;
+const { start, stop, updateNotification } = nativeModules.RNBackgroundActions;
 const NOTIFICATION = { title: 'Meeting', description: 'Passing votes on' };
 
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('react-native/Libraries/ReactNative/AppRegistry', () => ({
 	AppRegistry: { registerHeadlessTask: jest.fn() },
 }));
@@ -95,4 +97,53 @@ it('keeps the service through a stop that is followed at once by a start', async
 	await jest.advanceTimersByTimeAsync(0);
 
 	expect(stop).not.toHaveBeenCalled();
+});
+
+it('posts the notification again once notifications are allowed', async () => {
+	const { service } = createService();
+
+	await service.startTask(NOTIFICATION);
+
+	expect(updateNotification.mock.calls).toMatchObject([[{ taskTitle: 'Meeting' }]]);
+});
+
+it('starts the service although notifications are refused', async () => {
+	const { service } = createService();
+	jest.mocked(requestNotifications).mockResolvedValueOnce({ status: 'blocked', settings: {} });
+
+	await service.startTask(NOTIFICATION);
+
+	expect(start).toHaveBeenCalledTimes(1);
+});
+
+it('posts no notification if the task stopped during the permission prompt', async () => {
+	const { service } = createService();
+	jest.mocked(requestNotifications).mockImplementationOnce(async () => {
+		await service.stopTask();
+		return { status: 'granted', settings: {} };
+	});
+
+	await service.startTask(NOTIFICATION);
+
+	expect(updateNotification).not.toHaveBeenCalled();
+});
+
+it('does not request the notification permission on iOS', async () => {
+	const { service } = createService();
+	setPlatform('ios');
+
+	await service.startTask(NOTIFICATION);
+
+	expect(requestNotifications).not.toHaveBeenCalled();
+});
+
+it('replaces an expired iOS task on returning to the foreground', async () => {
+	const { service, reportPermission } = createService();
+	setPlatform('ios');
+	await service.startTask(NOTIFICATION);
+	DeviceEventEmitter.emit('expiration');
+
+	reportPermission('granted');
+
+	expect(start).toHaveBeenCalledTimes(2);
 });

@@ -78,6 +78,19 @@ describe('pickIcon', () => {
 		expect(await fileService.pickIcon()).toBeUndefined();
 	});
 
+	it('refuses a GIF on iOS, which does not convert it', async () => {
+		offerImage({ assets: [{ base64: BYTES_BASE64, type: 'image/gif' }] });
+
+		await expect(fileService.pickIcon()).rejects.toMatchObject({ code: 'iconInvalid' });
+	});
+
+	it('accepts a GIF on Android, which converts it', async () => {
+		setPlatform('android');
+		offerImage({ assets: [{ base64: BYTES_BASE64, type: 'image/gif' }] });
+
+		expect(await fileService.pickIcon()).toEqual(BYTES);
+	});
+
 	it('rejects when the picker fails', async () => {
 		offerImage({ errorCode: 'others' });
 

@@ -40,10 +40,21 @@ export const nativeModules = {
 			entries.forEach(({ key, value }) => databaseEntries.set(key, value)),
 		removeValues: async (_name, keys) => keys.forEach((key) => databaseEntries.delete(key)),
 	},
-	RNBackgroundActions: { ...eventMethods, start: jest.fn(), stop: jest.fn() },
+	RNBackgroundActions: {
+		...eventMethods,
+		start: jest.fn(),
+		stop: jest.fn(),
+		updateNotification: jest.fn(),
+	},
 	RNCameraKitModule: {},
 	RNCClipboard: { ...eventMethods, getString: jest.fn() },
-	RNCGeolocation: { ...eventMethods, setConfiguration: jest.fn(), getCurrentPosition: jest.fn() },
+	RNCGeolocation: {
+		...eventMethods,
+		setConfiguration: jest.fn(),
+		getCurrentPosition: jest.fn(),
+		startObserving: jest.fn(),
+		stopObserving: jest.fn(),
+	},
 	RNCNetInfo: {
 		...eventMethods,
 		configure: jest.fn(),

@@ -1,5 +1,5 @@
 import type { BleConnection, Logger, ScanResult } from '@hallvote/mesh';
-import { type BleManager, ScanMode } from 'react-native-ble-plx';
+import { type BleError, BleErrorCode, type BleManager, ScanMode } from 'react-native-ble-plx';
 import type { GattConnection } from './GattConnection';
 import { SERVICE_UUID } from './gattProfile';
 import { redactBleError } from './redactBleError';
@@ -22,24 +22,26 @@ export class CentralRole {
 	constructor(
 		private readonly manager: BleManager,
 		private readonly logger: Logger,
+		private readonly setScanBlocked: (isScanBlocked: boolean) => void,
 	) {}
 
 	async startScan(onResult: (result: ScanResult) => void): Promise<void> {
-		let scanError: unknown;
+		let scanError: BleError | undefined;
 		// ble-plx would leave the previous scan running, with no way to stop it.
 		const stopPromise = this.stopScan();
 		const options = { scanMode: ScanMode.Balanced };
 		const startPromise = this.manager.startDeviceScan([SERVICE_UUID], options, (error, device) => {
 			if (error) {
-				scanError = redactBleError(error);
-				this.logger.warn('The Bluetooth scan failed', scanError);
+				scanError = error;
+				this.logger.warn('The Bluetooth scan failed', redactBleError(error));
 			} else if (device && device.rssi !== null && device.rssi !== UNAVAILABLE_RSSI_DBM) {
 				onResult({ bleId: device.id, rssi: device.rssi });
 			}
 		});
 		await Promise.all([stopPromise, startPromise]);
 		// ble-plx resolves even if the scan cannot start, and passes the error to the listener.
-		if (scanError) throw scanError;
+		this.setScanBlocked(scanError?.errorCode === BleErrorCode.LocationServicesDisabled);
+		if (scanError) throw redactBleError(scanError);
 	}
 
 	stopScan(): Promise<void> {

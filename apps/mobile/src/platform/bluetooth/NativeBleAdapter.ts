@@ -26,9 +26,11 @@ const BLUETOOTH_STATES: Record<State, BluetoothState> = {
 /** The phone's radio. It touches the Bluetooth stack only after the permission is granted. */
 export class NativeBleAdapter implements BleAdapter {
 	private readonly stateListeners = new Set<(state: BluetoothState) => void>();
+	private readonly scanBlockedListeners = new Set<(isScanBlocked: boolean) => void>();
 	private readonly peripheral = new PeripheralRole();
 	private central?: CentralRole;
 	private state: BluetoothState = 'unknown';
+	private isScanBlocked = false;
 
 	constructor(
 		permissions: PermissionObserver,
@@ -46,6 +48,12 @@ export class NativeBleAdapter implements BleAdapter {
 		this.stateListeners.add(listener);
 		listener(this.state);
 		return () => this.stateListeners.delete(listener);
+	}
+
+	observeScanBlocked(listener: (isScanBlocked: boolean) => void): Unsubscribe {
+		this.scanBlockedListeners.add(listener);
+		listener(this.isScanBlocked);
+		return () => this.scanBlockedListeners.delete(listener);
 	}
 
 	async startScan(onResult: (result: ScanResult) => void): Promise<void> {
@@ -83,7 +91,9 @@ export class NativeBleAdapter implements BleAdapter {
 
 	private startCentral(): void {
 		const manager = createBleManager();
-		this.central = new CentralRole(manager, this.logger);
+		this.central = new CentralRole(manager, this.logger, (isScanBlocked) =>
+			this.setScanBlocked(isScanBlocked),
+		);
 		manager.onStateChange((state) => this.setState(BLUETOOTH_STATES[state]), true);
 	}
 
@@ -102,6 +112,12 @@ export class NativeBleAdapter implements BleAdapter {
 		this.state = state;
 		if (wasOn) this.stopBothRoles();
 		this.stateListeners.forEach((listener) => listener(state));
+	}
+
+	private setScanBlocked(isScanBlocked: boolean): void {
+		if (isScanBlocked === this.isScanBlocked) return;
+		this.isScanBlocked = isScanBlocked;
+		this.scanBlockedListeners.forEach((listener) => listener(isScanBlocked));
 	}
 
 	/** Neither platform reliably reports the connections that end when Bluetooth is switched off. */

@@ -78,6 +78,34 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 		await expect(pair.central.adapter.startScan(jest.fn())).rejects.toThrow('errorCode 601');
 	});
 
+	describe('observeScanBlocked', () => {
+		async function recordScanBlocked(errorCodes: (number | undefined)[]) {
+			const values: boolean[] = [];
+			pair.central.adapter.observeScanBlocked((isScanBlocked) => values.push(isScanBlocked));
+			for (const errorCode of errorCodes) {
+				pair.central.centralModule.scanErrorCode = errorCode;
+				await Promise.allSettled([pair.central.adapter.startScan(jest.fn())]);
+			}
+			return values;
+		}
+
+		it('reports true once for repeated scans with Location switched off', async () => {
+			const errorCodes = Array(2).fill(BleErrorCode.LocationServicesDisabled);
+
+			expect(await recordScanBlocked(errorCodes)).toEqual([false, true]);
+		});
+
+		it('reports false again when a scan starts', async () => {
+			const errorCodes = [BleErrorCode.LocationServicesDisabled, undefined];
+
+			expect(await recordScanBlocked(errorCodes)).toEqual([false, true, false]);
+		});
+
+		it('ignores any other scan error', async () => {
+			expect(await recordScanBlocked([BleErrorCode.OperationCancelled])).toEqual([false]);
+		});
+	});
+
 	it('ignores a scan result without a signal strength', async () => {
 		pair.central.centralModule.rssi = 127;
 
