@@ -1,5 +1,6 @@
 import { captureScreen } from '../../support/captureScreen';
 import { expect, test } from '../../support/fixtures';
+import { launchAdminTab, tapButton, tapDialogButton } from '../../support/screens';
 import {
 	SAMPLE_POLLS,
 	seedCredentials,
@@ -7,33 +8,26 @@ import {
 	seedOpenPoll,
 	seedVotes,
 } from '../../support/seeding';
-import {
-	confirmDialog,
-	LONGEST_POLL,
-	openAdminTab,
-	pressButton,
-	seedResult,
-	SURPLUS_POLL,
-} from './adminSteps';
+import { LONGEST_POLL, seedResult, SURPLUS_POLL } from './adminData';
 
 test('empty admin tab and new poll', async ({ addPhone }) => {
 	const admin = await addPhone();
 	await seedGroup(admin, [await addPhone()]);
-	const page = await openAdminTab(admin);
+	const page = await launchAdminTab(admin);
 	await captureScreen(page, 'admin-empty');
 
-	await pressButton(page, 'Export');
+	await tapButton(page, 'Export');
 	await captureScreen(page, 'export-empty');
-	await pressButton(page.getByRole('dialog'), 'Close');
+	await tapButton(page.getByRole('dialog'), 'Close');
 
-	await pressButton(page, 'New poll');
+	await tapButton(page, 'New poll');
 	await captureScreen(page, 'editor-empty');
 	await page.getByRole('textbox', { name: 'Quorum' }).fill('0');
-	await pressButton(page, 'Save draft');
+	await tapButton(page, 'Save draft');
 	await captureScreen(page, 'editor-errors');
 
 	await page.getByRole('textbox', { name: 'Question' }).fill(SURPLUS_POLL.title);
-	await pressButton(page, 'Add option');
+	await tapButton(page, 'Add option');
 	for (const [index, label] of SURPLUS_POLL.optionLabels.entries()) {
 		await page.getByRole('textbox', { name: `Option ${index + 1}` }).fill(label);
 	}
@@ -43,7 +37,7 @@ test('empty admin tab and new poll', async ({ addPhone }) => {
 	await page.getByText('Question', { exact: true }).scrollIntoViewIfNeeded();
 	await captureScreen(page, 'editor-filled');
 
-	await pressButton(page, 'Close');
+	await tapButton(page, 'Close');
 	await captureScreen(page, 'editor-discard');
 });
 
@@ -59,7 +53,7 @@ test('agenda, confirmations and export', async ({ addPhone }) => {
 	await admin.engine.closePoll(groupId, accountsId);
 	await seedVotes(admin, await seedOpenPoll(admin, groupId, SURPLUS_POLL), { optionCounts: [41] });
 	await admin.engine.createDrafts(groupId, [{ ...stairwells, isGeofenced: true }]);
-	const page = await openAdminTab(admin);
+	const page = await launchAdminTab(admin);
 	await expect(page.getByText('41 voters')).toBeVisible();
 	await captureScreen(page, 'admin');
 
@@ -68,17 +62,17 @@ test('agenda, confirmations and export', async ({ addPhone }) => {
 		[`Close: ${SURPLUS_POLL.title}`, 'admin-confirm-close'],
 		[`Publish result: ${accounts.title}`, 'admin-confirm-publish'],
 	] as const) {
-		await pressButton(page, buttonName);
+		await tapButton(page, buttonName);
 		await captureScreen(page, screenshotName);
-		await confirmDialog(page, 'Cancel');
+		await tapDialogButton(page, 'Cancel');
 	}
 
-	await pressButton(page, 'Export');
+	await tapButton(page, 'Export');
 	await captureScreen(page, 'export-all-polls');
-	await pressButton(page.getByRole('dialog'), 'Close');
-	await pressButton(page, `Export: ${agenda.title}`);
+	await tapButton(page.getByRole('dialog'), 'Close');
+	await tapButton(page, `Export: ${agenda.title}`);
 	await captureScreen(page, 'export-one-poll');
-	await pressButton(page.getByRole('dialog'), 'Close');
+	await tapButton(page.getByRole('dialog'), 'Close');
 	await captureScreen(page, 'admin-published');
 });
 
@@ -87,10 +81,10 @@ test('longest draft', async ({ addPhone }) => {
 	const groupId = await seedGroup(admin);
 	await seedCredentials(admin, groupId, 1);
 	await admin.engine.createDrafts(groupId, [{ ...LONGEST_POLL, isGeofenced: true }]);
-	const page = await openAdminTab(admin);
+	const page = await launchAdminTab(admin);
 	await captureScreen(page, 'admin-longest');
 
-	await page.getByRole('button', { name: 'Edit: ' }).click();
+	await tapButton(page, /^Edit: /);
 	await captureScreen(page, 'editor-longest');
 	await page.getByRole('button', { name: 'Delete draft' }).scrollIntoViewIfNeeded();
 	await captureScreen(page, 'editor-longest-end');

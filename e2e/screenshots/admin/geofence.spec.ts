@@ -1,7 +1,7 @@
 import { captureScreen } from '../../support/captureScreen';
 import { expect, test } from '../../support/fixtures';
+import { launchAdminTab, tapButton } from '../../support/screens';
 import { HALL_COORDINATE, seedGroup } from '../../support/seeding';
-import { openAdminTab, pressButton } from './adminSteps';
 
 const CORNERS = [
 	{ x: 70, y: 110 },
@@ -19,18 +19,18 @@ test('geofence on map tiles', async ({ addPhone }) => {
 		center: HALL_COORDINATE,
 		radiusMeters: 150,
 	});
-	const page = await openAdminTab(admin);
-	await pressButton(page, 'Voting area');
+	const page = await launchAdminTab(admin);
+	await tapButton(page, 'Voting area');
 	await captureScreen(page, 'geofence-map');
-	await pressButton(page, 'Clear');
+	await tapButton(page, 'Clear');
 	await captureScreen(page, 'geofence-confirm-clear');
 });
 
 test('geofence on the grid', async ({ addPhone }) => {
 	const admin = await addPhone();
 	await seedGroup(admin);
-	const page = await openAdminTab(admin);
-	await pressButton(page, 'Voting area');
+	const page = await launchAdminTab(admin);
+	await tapButton(page, 'Voting area');
 	const grid = page.getByRole('img', { name: 'Map of the voting area' });
 	await expect(grid).toBeVisible();
 	await captureScreen(page, 'geofence-grid-circle');
@@ -46,7 +46,7 @@ test('geofence on the grid', async ({ addPhone }) => {
 test('geofence without a position', async ({ addPhone }) => {
 	const admin = await addPhone({ location: null });
 	await seedGroup(admin);
-	const page = await openAdminTab(admin);
+	const page = await launchAdminTab(admin);
 	const settingsByName = {
 		locating: {},
 		'no-fix': { location: { status: 'noFix' } },
@@ -57,9 +57,9 @@ test('geofence without a position', async ({ addPhone }) => {
 	} as const;
 	for (const [name, settings] of Object.entries(settingsByName)) {
 		await admin.updateSettings(settings);
-		await pressButton(page, 'Voting area');
+		await tapButton(page, 'Voting area');
 		if (name !== 'locating') await expect(page.getByText('Finding your location')).toBeHidden();
 		await captureScreen(page, `geofence-${name}`);
-		await pressButton(page, 'Back');
+		await tapButton(page, 'Back');
 	}
 });

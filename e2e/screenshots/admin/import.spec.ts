@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 import { captureScreen } from '../../support/captureScreen';
 import { pickFile } from '../../support/files';
 import { expect, test } from '../../support/fixtures';
+import { launchAdminTab, tapButton } from '../../support/screens';
 import { seedGroup } from '../../support/seeding';
-import { LONGEST_POLL, openAdminTab, pressButton } from './adminSteps';
+import { LONGEST_POLL } from './adminData';
 
 const AGENDA_CSV = `title,options,writein,abstain,majority,quorum
 Repaint the stairwells,This spring|Next year|Not at all,y,y
@@ -26,8 +27,8 @@ async function pickCsvFile(page: Page, buttonName: string, fileName: string, tex
 test('import', async ({ addPhone }) => {
 	const admin = await addPhone();
 	await seedGroup(admin);
-	const page = await openAdminTab(admin);
-	await pressButton(page, 'Import');
+	const page = await launchAdminTab(admin);
+	await tapButton(page, 'Import');
 	await captureScreen(page, 'import-start');
 
 	await pickCsvFile(page, 'Choose a file', 'members.csv', 'name,flat\nAna,3');

@@ -1,14 +1,8 @@
 import { captureScreen } from '../../support/captureScreen';
 import { expect, test } from '../../support/fixtures';
+import { launchAdminTab, tapButton, tapDialogButton } from '../../support/screens';
 import { seedCredentials, seedGroup, seedOpenPoll, seedVotes } from '../../support/seeding';
-import {
-	confirmDialog,
-	LONGEST_POLL,
-	openAdminTab,
-	pressButton,
-	SURPLUS_POLL,
-	SURPLUS_VOTES,
-} from './adminSteps';
+import { LONGEST_POLL, SURPLUS_POLL, SURPLUS_VOTES } from './adminData';
 
 const CASES = [
 	{ name: 'presenter', draft: { ...SURPLUS_POLL, requiresCredential: true } },
@@ -26,22 +20,22 @@ for (const { name, draft } of CASES) {
 			...SURPLUS_VOTES,
 			credentialLinks,
 		});
-		const page = await openAdminTab(admin);
-		await page.getByRole('button', { name: 'Tally: ' }).click();
+		const page = await launchAdminTab(admin);
+		await tapButton(page, /^Tally: /);
 		await expect(page.getByRole('group', { name: '412 voters so far' })).toBeVisible();
-		await pressButton(page, 'Present');
+		await tapButton(page, 'Present');
 		await captureScreen(page, `${name}-portrait`);
 		await page.setViewportSize({ width: 844, height: 390 });
 		await captureScreen(page, `${name}-open`);
 
-		await pressButton(page, 'Close poll');
-		await confirmDialog(page, 'Close poll');
+		await tapButton(page, 'Close poll');
+		await tapDialogButton(page, 'Close poll');
 		await expect(page.getByText('Voting has closed')).toBeVisible();
 		await captureScreen(page, `${name}-closed`);
 
-		await pressButton(page, 'Publish result');
+		await tapButton(page, 'Publish result');
 		await captureScreen(page, `${name}-confirm-publish`);
-		await confirmDialog(page, 'Publish result');
+		await tapDialogButton(page, 'Publish result');
 		await expect(page.getByText('20 abstained')).toBeVisible();
 		await captureScreen(page, `${name}-published`);
 	});

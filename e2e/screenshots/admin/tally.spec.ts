@@ -1,5 +1,6 @@
 import { captureScreen } from '../../support/captureScreen';
 import { expect, test } from '../../support/fixtures';
+import { launchAdminTab, tapButton, tapDialogButton } from '../../support/screens';
 import {
 	SAMPLE_POLLS,
 	seedCredentials,
@@ -7,15 +8,7 @@ import {
 	seedOpenPoll,
 	seedVotes,
 } from '../../support/seeding';
-import {
-	confirmDialog,
-	LONGEST_POLL,
-	openAdminTab,
-	pressButton,
-	seedResult,
-	SURPLUS_POLL,
-	SURPLUS_VOTES,
-} from './adminSteps';
+import { LONGEST_POLL, seedResult, SURPLUS_POLL, SURPLUS_VOTES } from './adminData';
 
 const MINUTE_MS = 60_000;
 
@@ -45,17 +38,17 @@ test('live, provisional and published tally', async ({ addPhone, context }) => {
 			.poll(async () => (await admin.getEngineState()).tallies[pollId]?.recentArrivals)
 			.toHaveLength(minute + 1);
 	}
-	let page = await openAdminTab(admin);
+	let page = await launchAdminTab(admin);
 	await expect(page.getByText('1 nearby')).toBeVisible();
-	await pressButton(page, `Tally: ${SURPLUS_POLL.title}`);
+	await tapButton(page, `Tally: ${SURPLUS_POLL.title}`);
 	await captureScreen(page, 'tally-live');
 
 	await admin.startHeadless();
 	await admin.engine.closePoll(groupId, pollId);
 	await seedVotes(admin, pollId, { optionCounts: [3], isLate: true });
-	page = await openAdminTab(admin);
+	page = await launchAdminTab(admin);
 	await expect(page.getByText('1 nearby')).toBeVisible();
-	await pressButton(page, `Tally: ${SURPLUS_POLL.title}`);
+	await tapButton(page, `Tally: ${SURPLUS_POLL.title}`);
 	await captureScreen(page, 'tally-provisional-arriving');
 	await context.clock.setSystemTime(startTime + 12 * MINUTE_MS);
 	await expect(page.getByText('No new votes')).toBeVisible();
@@ -63,8 +56,8 @@ test('live, provisional and published tally', async ({ addPhone, context }) => {
 	await page.getByText('Percentages are of').scrollIntoViewIfNeeded();
 	await captureScreen(page, 'tally-provisional-end');
 
-	await pressButton(page, 'Publish result');
-	await confirmDialog(page, 'Publish result');
+	await tapButton(page, 'Publish result');
+	await tapDialogButton(page, 'Publish result');
 	await page.getByText('Majority reached').scrollIntoViewIfNeeded();
 	await captureScreen(page, 'tally-published');
 });
@@ -72,8 +65,8 @@ test('live, provisional and published tally', async ({ addPhone, context }) => {
 test('tally with no votes and no connection', async ({ addPhone }) => {
 	const admin = await addPhone();
 	await seedOpenPoll(admin, await seedGroup(admin), SURPLUS_POLL);
-	const page = await openAdminTab(admin);
-	await pressButton(page, `Tally: ${SURPLUS_POLL.title}`);
+	const page = await launchAdminTab(admin);
+	await tapButton(page, `Tally: ${SURPLUS_POLL.title}`);
 	await captureScreen(page, 'tally-empty-offline');
 });
 
@@ -93,11 +86,11 @@ test('outcomes without a decision', async ({ addPhone }) => {
 		await seedVotes(admin, pollId, { optionCounts, credentialLinks });
 		await seedResult(admin, groupId, pollId);
 	}
-	const page = await openAdminTab(admin);
+	const page = await launchAdminTab(admin);
 	for (const { name, draft } of cases) {
-		await pressButton(page, `Tally: ${draft.title}`);
+		await tapButton(page, `Tally: ${draft.title}`);
 		await captureScreen(page, `tally-${name}`);
-		await pressButton(page, 'Back');
+		await tapButton(page, 'Back');
 	}
 });
 
@@ -109,8 +102,8 @@ test('longest poll with many write-ins', async ({ addPhone }) => {
 	const writeInCounts = { [LONGEST_POLL.title.trim()]: 2, ...Object.fromEntries(writeIns) };
 	await seedVotes(admin, pollId, { optionCounts: [60, 20, 1], writeInCounts });
 	await seedResult(admin, groupId, pollId);
-	const page = await openAdminTab(admin);
-	await page.getByRole('button', { name: 'Tally: ' }).click();
+	const page = await launchAdminTab(admin);
+	await tapButton(page, /^Tally: /);
 	await captureScreen(page, 'tally-longest');
 	await page.getByText('Percentages are of').scrollIntoViewIfNeeded();
 	await captureScreen(page, 'tally-longest-end');

@@ -1,7 +1,4 @@
-import { SAMPLE_GROUP_NAME } from '@hallvote/preview/voters/samplePolls';
 import { MAX_OPTION_COUNT, MAX_POLL_TITLE_LENGTH } from '@hallvote/protocol';
-import type { Locator, Page } from '@playwright/test';
-import { expect } from '../../support/fixtures';
 import type { Phone } from '../../support/Phone';
 import { createDraftContent, SAMPLE_POLLS } from '../../support/seeding';
 
@@ -24,22 +21,6 @@ export const LONGEST_POLL = createDraftContent(padToMaxLength('Choose a contract
 	),
 	allowWriteIn: true,
 });
-
-export function pressButton(scope: Page | Locator, name: string) {
-	return scope.getByRole('button', { name, exact: true }).click();
-}
-
-export function confirmDialog(page: Page, buttonName: string) {
-	return pressButton(page.getByRole('alertdialog'), buttonName);
-}
-
-export async function openAdminTab(admin: Phone) {
-	const page = await admin.launchApp();
-	await page.getByRole('button', { name: SAMPLE_GROUP_NAME }).click();
-	await page.getByRole('tab', { name: 'Admin' }).click();
-	await expect(page.getByRole('button', { name: 'New poll' })).toBeVisible();
-	return page;
-}
 
 export async function seedResult(admin: Phone, groupId: string, pollId: string) {
 	await admin.engine.closePoll(groupId, pollId);
