@@ -7,6 +7,7 @@ import type { UpstreamQueue } from './UpstreamQueue';
 
 export const INITIAL_RETRY_DELAY_MS = 10_000;
 const MAX_RETRY_DELAY_MS = 80_000;
+const SINGLE_PATH_ATTEMPT_COUNT = 2;
 
 interface Retry {
 	attemptCount: number;
@@ -54,9 +55,17 @@ export class RetryScheduler {
 		const retry = this.retriesByVoteId.get(vote.id);
 		if (retry && (retry.dueTimeMs > timeMs || this.route.isCongested())) return retry;
 
-		if (retry) this.queue.addVote(vote, 0);
 		const attemptCount = retry?.attemptCount ?? 0;
+		if (attemptCount >= SINGLE_PATH_ATTEMPT_COUNT) this.sendThroughEveryPeer(vote);
+		else if (retry) this.queue.addVote(vote, 0);
 		const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** attemptCount, MAX_RETRY_DELAY_MS);
 		return { attemptCount: attemptCount + 1, dueTimeMs: timeMs + addJitter(delayMs, random) };
+	}
+
+	private sendThroughEveryPeer({ envelope: { body } }: VerifiedEvent<'vote'>): void {
+		this.context.peers.broadcastMessage(
+			{ kind: 'routedVote', routeId: this.route.id, hopCount: 1, backlog: 0, body },
+			{ priority: 'routedVote' },
+		);
 	}
 }

@@ -145,6 +145,17 @@ describe('repair', () => {
 		expect(voter.group.listUnconfirmedVotes()).toEqual([]);
 	});
 
+	it('sends the second retry through every neighbour', async () => {
+		const neighbors = network.addPhones(3);
+		for (const neighbor of neighbors) await network.connectPhones(admin, neighbor, voter);
+		voter.loseMessages('routedVote');
+
+		voter.castVote();
+		await network.clock.advanceTime(4 * INITIAL_RETRY_DELAY_MS);
+
+		expect(voter.listSentMessages('routedVote')).toHaveLength(2 + neighbors.length);
+	});
+
 	it('does not retry while the admin is congested', async () => {
 		await network.connectPhones(admin, forwarder, voter);
 		forwarder.loseMessages('routedVote');
