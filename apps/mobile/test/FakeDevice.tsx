@@ -31,6 +31,7 @@ export class FakeDevice {
 	shareResult: 'shared' | 'cancelled' = 'shared';
 	clipboardText = '';
 	languageTags = ['en-GB'];
+	isScanBlocked = false;
 	MapView: PlatformServices['MapView'] = null;
 
 	readonly promptedPermissions: PermissionName[] = [];
@@ -52,6 +53,10 @@ export class FakeDevice {
 			relayNetwork: phone.relayNetwork,
 			// Unused, because the phone's engine already runs on a fake transport.
 			bleAdapter: {} as BleAdapter,
+			observeScanBlocked: (listener) => {
+				listener(this.isScanBlocked);
+				return () => undefined;
+			},
 			permissions: {
 				checkPermission: async (name) => this.permissionStatuses[name],
 				requestPermission: async (name) => this.requestPermission(name),

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { StatusBar } from 'react-native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { useAppTheme } from '../theme/theme';
+import { AndroidStatusBar } from './AndroidStatusBar';
 
 /** Screens lower in the stack stay mounted, so only the focused one may style the status bar. */
 export function FocusedStatusBar({
@@ -11,8 +11,13 @@ export function FocusedStatusBar({
 }): ReactElement | null {
 	const { colors, dark } = useAppTheme();
 	const isFocused = useIsFocused();
-	if (!isFocused) return null;
+	const navigation = useNavigation();
+	const statusBarStyle = dark || color === 'header' ? 'light' : 'dark';
 
-	const barStyle = dark || color === 'header' ? 'light-content' : 'dark-content';
-	return <StatusBar barStyle={barStyle} backgroundColor={colors[color]} />;
+	useLayoutEffect(() => navigation.setOptions({ statusBarStyle }), [navigation, statusBarStyle]);
+
+	if (!isFocused) return null;
+	return (
+		<AndroidStatusBar barStyle={`${statusBarStyle}-content`} backgroundColor={colors[color]} />
+	);
 }

@@ -49,7 +49,12 @@ export function RootNavigator(): ReactElement {
 			<Stack.Screen
 				name="Presenter"
 				component={PresenterScreen}
-				options={{ orientation: 'landscape', animation: 'fade', gestureEnabled: false }}
+				options={{
+					orientation: 'landscape',
+					animation: 'fade',
+					gestureEnabled: false,
+					statusBarHidden: true,
+				}}
 			/>
 			<Stack.Group
 				screenOptions={{ animation: isReduceMotionEnabled ? 'fade' : 'slide_from_bottom' }}

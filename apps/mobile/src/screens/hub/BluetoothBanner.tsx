@@ -3,10 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Notice, type NoticeAction } from '../../components/Notice';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsScanBlocked } from '../../hooks/useIsScanBlocked';
 import type { Permission } from '../../hooks/usePermission';
 import { useServices } from '../../providers/ServicesProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectConnectivity } from '../../store/selectors';
+
+const SETTINGS_PAGES = { off: 'bluetooth', scanBlocked: 'location', unauthorized: 'app' } as const;
+
+type BluetoothFault = keyof typeof SETTINGS_PAGES | 'unsupported';
 
 interface BluetoothBannerProps {
 	groupId: string;
@@ -26,28 +31,28 @@ export function BluetoothBanner({
 	const isRelayConnected = useAppSelector(
 		(state) => selectConnectivity(state, groupId)?.relay === 'connected',
 	);
-	if (!permission.status || !bluetooth || bluetooth === 'on' || bluetooth === 'unknown')
-		return null;
+	const isScanBlocked = useIsScanBlocked();
+	const status = bluetooth === 'on' && isScanBlocked ? 'scanBlocked' : bluetooth;
+	if (!permission.status || !status || status === 'on' || status === 'unknown') return null;
 
-	function getAction(): NoticeAction | undefined {
-		if (bluetooth === 'unsupported') return undefined;
-		if (bluetooth === 'unauthorized' && permission.status === 'denied') {
+	function getAction(fault: BluetoothFault): NoticeAction | undefined {
+		if (fault === 'unsupported') return undefined;
+		if (fault === 'unauthorized' && permission.status === 'denied') {
 			return { label: t('allow'), onPress: permission.request };
 		}
-		const settingsPage = bluetooth === 'off' ? 'bluetooth' : 'app';
-		return { label: t('settings'), onPress: () => permissions.openSettings(settingsPage) };
+		return { label: t('settings'), onPress: () => permissions.openSettings(SETTINGS_PAGES[fault]) };
 	}
 
-	const message = t(isRelayConnected ? 'relayOnly' : `${bluetooth}.message`);
+	const message = t(isRelayConnected ? 'relayOnly' : `${status}.message`);
 	return (
 		<View role="status" aria-live="polite" style={style}>
 			<Notice
-				tone={isRelayConnected ? 'warning' : 'error'}
-				icon="bluetooth-off"
-				title={t(`${bluetooth}.title`)}
+				tone={isRelayConnected || status === 'scanBlocked' ? 'warning' : 'error'}
+				icon={status === 'scanBlocked' ? 'map-marker-off' : 'bluetooth-off'}
+				title={t(`${status}.title`)}
 				// The banner does not scroll, so with large text its message would fill the screen.
 				message={isLargeText ? undefined : message}
-				action={getAction()}
+				action={getAction(status)}
 			/>
 		</View>
 	);

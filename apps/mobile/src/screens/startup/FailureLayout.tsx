@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StatusBar, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AndroidStatusBar } from '../../components/AndroidStatusBar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Footer } from '../../components/Footer';
@@ -27,7 +28,7 @@ export function FailureLayout({
 
 	return (
 		<View style={[layoutStyles.fill, { backgroundColor: colors.background, paddingTop: top }]}>
-			<StatusBar
+			<AndroidStatusBar
 				barStyle={dark ? 'light-content' : 'dark-content'}
 				backgroundColor={colors.background}
 			/>

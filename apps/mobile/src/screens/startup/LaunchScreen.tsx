@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
+import { AndroidStatusBar } from '../../components/AndroidStatusBar';
 import { LogoMark } from '../../components/illustrations/LogoMark';
 import { layoutStyles } from '../../components/layoutStyles';
 import { useAppTheme } from '../../theme/theme';
@@ -18,7 +19,7 @@ export function LaunchScreen(): ReactElement {
 			aria-busy
 			style={[layoutStyles.fill, layoutStyles.centered, { backgroundColor: colors.header }]}
 		>
-			<StatusBar barStyle="light-content" backgroundColor={colors.header} />
+			<AndroidStatusBar barStyle="light-content" backgroundColor={colors.header} />
 			<LogoMark size={LOGO_SIZE_DP} />
 		</View>
 	);

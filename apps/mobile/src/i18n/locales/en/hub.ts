@@ -14,6 +14,7 @@ export const hub = {
 			title: 'Bluetooth is unavailable',
 			message: 'This phone can take part only through the relay.',
 		},
+		scanBlocked: { title: 'Location is off', message: 'Turn it on to find phones nearby.' },
 		relayOnly: 'Using the relay only.',
 		allow: 'Allow',
 		settings: 'Settings',

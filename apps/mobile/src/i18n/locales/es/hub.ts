@@ -17,6 +17,10 @@ export const hub: Translation<typeof english> = {
 			title: 'Bluetooth no disponible',
 			message: 'Este teléfono solo puede participar mediante el repetidor.',
 		},
+		scanBlocked: {
+			title: 'Ubicación desactivada',
+			message: 'Actívala para encontrar teléfonos cercanos.',
+		},
 		relayOnly: 'Solo se usa el repetidor.',
 		allow: 'Permitir',
 		settings: 'Ajustes',

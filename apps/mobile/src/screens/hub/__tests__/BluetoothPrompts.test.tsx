@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { createMemberScenario } from '../../../../test/scenarios';
 
-async function launchHub(bluetooth, permission = 'granted') {
+async function launchHub(bluetooth, permission = 'granted', { isScanBlocked = false } = {}) {
 	const scenario = await createMemberScenario();
 	scenario.phone.transport.setState({ bluetooth, isStalled: false });
 	await scenario.room.waitForDelivery();
 	scenario.app.device.permissionStatuses.bluetooth = permission;
+	scenario.app.device.isScanBlocked = isScanBlocked;
 	await scenario.app.launchInGroup();
 	return scenario;
 }
@@ -58,6 +59,23 @@ describe('BluetoothPrompts', () => {
 			expect(app.device.openedSettingsPages).toEqual([expectedPage]);
 		},
 	);
+
+	it('links to the location settings while Location blocks scans', async () => {
+		const { app } = await launchHub('on', 'granted', { isScanBlocked: true });
+
+		await app.press('Settings');
+
+		expect(app.device.openedSettingsPages).toEqual(['location']);
+	});
+
+	it.each([
+		['on', 'Location is off'],
+		['off', 'Bluetooth is off'],
+	])('with scans blocked and Bluetooth %s, shows "%s"', async (bluetooth, expectedTitle) => {
+		await launchHub(bluetooth, 'granted', { isScanBlocked: true });
+
+		expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+	});
 
 	it('keeps the banner on another tab', async () => {
 		const { app } = await launchHub('off');
