@@ -2,7 +2,7 @@ import { parseInviteLink } from '@hallvote/protocol';
 import { TestGroup } from '@hallvote/protocol/test/TestGroup';
 import { TestRoom } from '../../test/TestRoom';
 
-let room, admin, member;
+let room, admin, member, modifiedApp;
 
 const sendMessage = (text) => member.engine.sendChatMessage(room.groupId, text);
 
@@ -10,6 +10,7 @@ beforeEach(async () => {
 	room = await TestRoom.create();
 	admin = room.admin;
 	member = await room.addMember();
+	modifiedApp = new TestGroup(1, parseInviteLink(admin.engine.getInviteLink(room.groupId)));
 });
 
 it('delivers a message of 500 characters to a neighbour', async () => {
@@ -56,7 +57,6 @@ it('allows a second message after the reported delay', async () => {
 });
 
 it('shows only a short burst from an author who ignores the rate limit', async () => {
-	const modifiedApp = new TestGroup(1, parseInviteLink(admin.engine.getInviteLink(room.groupId)));
 	const author = modifiedApp.createKeyPair();
 
 	for (let timestamp = 0; timestamp < 20; timestamp++) {
@@ -67,4 +67,13 @@ it('shows only a short burst from an author who ignores the rate limit', async (
 	}
 
 	expect(admin.views.chatMessages).toHaveLength(5);
+});
+
+it('starts no meeting for a message that was arriving when the engine stopped', async () => {
+	const payload = { text: 'Hello', timestamp: 0 };
+	const message = modifiedApp.codec.createEvent(modifiedApp.createKeyPair(), 'chat', payload);
+
+	await Promise.all([member.engine.stop(), member.receiveEvent(room.groupId, message)]);
+
+	expect(member.views.isMeetingActive).toBe(false);
 });

@@ -188,3 +188,14 @@ it('does not replace a held credential without confirmation', async () => {
 		code: 'credentialAlreadyHeld',
 	});
 });
+
+it('stops showing the vote of a replaced credential in a closed poll', async () => {
+	const member = await room.addMember(batch.links[0]);
+	const pollId = await room.openPoll();
+	await room.castVote(member, pollId, YES);
+	await room.closePoll(pollId);
+
+	await member.engine.joinGroup(batch.links[1], { replaceCredential: true });
+
+	expect(member.views.polls.get(pollId).ownVote).toBeNull();
+});

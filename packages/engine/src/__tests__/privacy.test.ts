@@ -1,4 +1,5 @@
-import { computeVoterHash, parseInviteLink, parseMemberCode, toHex } from '@hallvote/protocol';
+import { parseInviteLink, parseMemberCode, toHex } from '@hallvote/protocol';
+import { listExportedValues } from '../../test/listExportedValues';
 import { TestRoom, YES } from '../../test/TestRoom';
 
 let room, phones, exportedValues;
@@ -15,12 +16,7 @@ beforeAll(async () => {
 	for (const phone of phones) phone.engine.sendChatMessage(room.groupId, 'Hello');
 	await room.closeAndPublish(pollId);
 
-	const { polls } = await room.admin.engine.getExportSource(room.groupId, [pollId]);
-	exportedValues = polls[0].countedVotes.flatMap(({ authorKey, signature }) => [
-		authorKey,
-		signature,
-		computeVoterHash(room.groupId, authorKey),
-	]);
+	exportedValues = await listExportedValues(room, pollId);
 	expect(exportedValues).toHaveLength(6);
 });
 

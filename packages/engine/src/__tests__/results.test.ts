@@ -12,6 +12,14 @@ async function deliverVote(phone, payload) {
 	await room.waitForDelivery();
 }
 
+async function copyControlEvents(sender, receiver) {
+	const { eventStore } = sender.getMeshGroup(room.groupId);
+	const eventIds = await eventStore.listEventIds('control');
+	for (const envelope of await eventStore.getEnvelopes('control', eventIds)) {
+		await receiver.receiveEvent(room.groupId, { envelope });
+	}
+}
+
 async function reconnectMember() {
 	member.transport.connect(admin.transport);
 	await room.clock.advanceTime(30_000);
@@ -40,6 +48,19 @@ describe('a closed poll', () => {
 		await deliverVote(admin, { ts: getPoll(admin).closedAt + 5_001 });
 
 		expect(getTallyView()).toMatchObject({ tally: { voterCount: 0 }, lateVoteCount: 1 });
+	});
+
+	it('makes a phone send its earlier vote as soon as it knows that the recast is late', async () => {
+		member.transport.disconnect(admin.transport);
+		await room.castVote(member, pollId, YES);
+		await room.closePoll(pollId);
+		await room.clock.advanceTime(60_000);
+		await room.castVote(member, pollId, NO);
+
+		await copyControlEvents(admin, member);
+
+		const { ownVotes } = member.getMeshGroup(room.groupId);
+		expect(ownVotes.listUnconfirmedVotes()).toMatchObject([{ payload: NO }, { payload: YES }]);
 	});
 
 	it('counts an undelivered vote whose recast is late', async () => {
@@ -79,6 +100,23 @@ describe('publishing a result', () => {
 
 	it('is refused a second time', async () => {
 		await room.closeAndPublish(pollId);
+
+		await expect(admin.engine.publishResult(room.groupId, pollId)).rejects.toMatchObject({
+			code: 'resultAlreadyPublished',
+		});
+	});
+
+	it('is refused if the result of a co-admin arrives while the votes are read', async () => {
+		const coAdmin = await room.addCoAdmin();
+		await room.castVote(member, pollId, YES);
+		await room.closePoll(pollId);
+		for (const phone of [member, coAdmin]) phone.transport.disconnect(admin.transport);
+		await coAdmin.engine.publishResult(room.groupId, pollId);
+		await admin.restart();
+		jest.spyOn(admin.storage, 'getMany').mockImplementationOnce(async (keys) => {
+			await copyControlEvents(coAdmin, admin);
+			return admin.storage.getMany(keys);
+		});
 
 		await expect(admin.engine.publishResult(room.groupId, pollId)).rejects.toMatchObject({
 			code: 'resultAlreadyPublished',
@@ -135,14 +173,8 @@ describe('a published result', () => {
 		member.transport.connect(coAdmin.transport);
 		await room.castVote(member, pollId, YES);
 		await room.closeAndPublish(pollId);
-		const { eventStore } = admin.getMeshGroup(room.groupId);
 
-		for (const envelope of await eventStore.getEnvelopes(
-			'control',
-			await eventStore.listEventIds('control'),
-		)) {
-			await member.receiveEvent(room.groupId, { envelope });
-		}
+		await copyControlEvents(admin, member);
 
 		expect(getPoll(member).ownVote.delivery).toBe('unconfirmed');
 	});

@@ -77,6 +77,15 @@ describe('a restart', () => {
 	});
 });
 
+it('shows the polls of a restored backup as soon as the invite is scanned again', async () => {
+	member.secureStorage.entries.clear();
+	await member.restart();
+
+	await member.engine.joinGroup(admin.engine.getInviteLink(room.groupId));
+
+	expect([...member.views.polls.keys()]).toEqual([pollId]);
+});
+
 describe('a storage failure', () => {
 	it('fails a vote with the code storageFailed', async () => {
 		member.storage.shouldFailWrites = true;

@@ -159,6 +159,26 @@ describe('an admin event signed by a member', () => {
 		expect(phone.views.polls.get(pollId).status).toBe('open');
 	});
 
+	it('publishes no result', async () => {
+		const resultEvent = group.codec.createEvent(group.createKeyPair(), 'poll.result', {
+			pollId,
+			closedAt: TEST_START_TIME_MS,
+			publishedAt: TEST_START_TIME_MS,
+			tally: {
+				optionCounts: [9, 0],
+				writeIns: [],
+				writeInCount: 0,
+				abstainCount: 0,
+				voterCount: 9,
+			},
+			votesHash: '00'.repeat(32),
+		});
+
+		await receiveEvent(resultEvent);
+
+		expect(phone.views.polls.get(pollId).result).toBeNull();
+	});
+
 	it('adds no admin', async () => {
 		const member = group.createKeyPair();
 

@@ -17,7 +17,7 @@ import { PendingEvents } from './PendingEvents';
 
 const MAX_CONCURRENT_ENVELOPE_COUNT = 128;
 
-export interface EventTargets {
+interface EventTargets {
 	controlLog: ControlLog;
 	votes: VoteStore;
 	ownVotes: OwnVoteTracker;

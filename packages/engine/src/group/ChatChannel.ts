@@ -11,7 +11,7 @@ import { EngineError } from '../api/EngineError';
 import type { ConnectivityPublisher } from './ConnectivityPublisher';
 import type { GroupContext } from './GroupContext';
 
-export const MIN_CHAT_INTERVAL_MS = 3_000;
+const MIN_CHAT_INTERVAL_MS = 3_000;
 
 /** Messages that were sent at the allowed rate can still arrive together. */
 const AUTHOR_RATE_LIMITS = { capacity: 5, refillIntervalMs: MIN_CHAT_INTERVAL_MS };
@@ -74,7 +74,7 @@ export class ChatChannel {
 	private publishMessage({ id, authorKey, payload }: VerifiedEvent<'chat'>): void {
 		const { engine, groupId, secrets } = this.context;
 		this.seenMessageIds.set(id, true);
-		engine.recordMeetingActivity();
+		this.context.recordMeetingActivity();
 		this.context.emitUpdate({
 			type: 'chatMessageAdded',
 			message: {

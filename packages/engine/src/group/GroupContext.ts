@@ -1,4 +1,4 @@
-import type { CancelTimer } from '@hallvote/mesh';
+import { Scheduler } from '@hallvote/mesh';
 import {
 	type ControlEventType,
 	deriveGroupKeys,
@@ -60,9 +60,10 @@ export class GroupContext {
 	readonly keys: GroupKeys;
 	readonly codec: EnvelopeCodec;
 	readonly state: GroupState;
+	/** `close` cancels its timers. */
+	readonly scheduler: Scheduler;
 	readonly notifications = createNanoEvents<GroupNotifications>();
 	private readonly logHeaders: RecordTable<LogHeader>;
-	private readonly activeTimers = new Set<CancelTimer>();
 	private isClosed = false;
 
 	constructor(
@@ -76,6 +77,7 @@ export class GroupContext {
 		this.groupId = this.keys.groupId;
 		this.codec = new EnvelopeCodec(this.keys, engine.random.getBytes);
 		this.state = new GroupState(membership.creatorKey);
+		this.scheduler = new Scheduler(engine);
 		this.logHeaders = openTable('logHeader');
 	}
 
@@ -131,21 +133,6 @@ export class GroupContext {
 		});
 	}
 
-	/** Sets a timer that `close` cancels. */
-	setTimer(delayMs: number, callback: () => void): CancelTimer {
-		const cancelClockTimer = this.engine.clock.setTimer(delayMs, () => {
-			this.activeTimers.delete(cancelTimer);
-			callback();
-		});
-		const cancelTimer = (): void => {
-			this.activeTimers.delete(cancelTimer);
-			cancelClockTimer();
-		};
-		this.activeTimers.add(cancelTimer);
-		if (this.isClosed) cancelTimer();
-		return cancelTimer;
-	}
-
 	/** Reports the failure of `task`, which no user action is waiting for. */
 	runInBackground(task: Promise<unknown>): void {
 		task.catch((error: unknown) => this.reportError(error));
@@ -163,10 +150,14 @@ export class GroupContext {
 		if (!this.isClosed) this.engine.emitUpdate(update);
 	}
 
+	recordMeetingActivity(): void {
+		if (!this.isClosed) this.engine.recordMeetingActivity();
+	}
+
 	async close(): Promise<void> {
 		this.isClosed = true;
 		this.notifications.events = {};
-		for (const cancelTimer of this.activeTimers) cancelTimer();
+		this.scheduler.stop();
 		await this.storage.close();
 	}
 }

@@ -66,7 +66,7 @@ export class GroupSession {
 			context.runInBackground(this.logOwnVotes());
 		});
 		this.views.start();
-		this.connectivity.publishView();
+		for (const update of this.listInitialUpdates()) context.emitUpdate(update);
 		if (context.hasAdminRole()) this.tallies.start();
 		context.engine.mesh.addGroup(new MeshAdapter(this));
 		// Both complete work that the previous run of the app may have left unfinished.
@@ -98,7 +98,7 @@ export class GroupSession {
 		const { context } = this;
 		const isVote = event.type === 'vote';
 		// A control event from the relay can be weeks old, and is no sign of a meeting.
-		if (isVote || source !== 'relay') context.engine.recordMeetingActivity();
+		if (isVote || source !== 'relay') context.recordMeetingActivity();
 		if (isVote ? source === 'pending' : source !== 'mesh') {
 			context.engine.mesh.publishEvent(context.groupId, event);
 		}

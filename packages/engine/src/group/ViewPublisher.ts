@@ -27,7 +27,6 @@ export class ViewPublisher {
 			this.publishPoll(this.context.requirePoll(pollId)),
 		);
 		notifications.on('groupChanged', () => this.publishGroup());
-		this.publishGroup();
 	}
 
 	buildGroupView(): GroupView {
@@ -80,7 +79,7 @@ export class ViewPublisher {
 		if (this.publishedPollIds.has(poll.id)) return;
 		this.publishedPollIds.add(poll.id);
 		if (poll.openedBy === this.context.getOwnAdminKey()) return;
-		this.context.setTimer(POLL_ANNOUNCEMENT_DELAY_MS, () => {
+		this.context.scheduler.setTimer(POLL_ANNOUNCEMENT_DELAY_MS, () => {
 			if (this.context.requirePoll(poll.id).closedAt !== null) return;
 			this.context.emitUpdate({
 				type: 'pollOpened',

@@ -23,17 +23,22 @@ import { getVoterIdentity } from './eligibility';
 import type { RecentPolls } from './RecentPolls';
 
 /** Earlier votes are kept because one of them stands if the later ones turn out to be late. */
-const MAX_OWN_VOTES_PER_POLL = 10;
+const MAX_VOTE_COUNT_PER_POLL_AND_KEY = 10;
 
 interface StoredOwnVote extends DeliveryEvidence {
 	event: StoredEnvelope<'vote'>;
 }
 
-/** This phone's votes, and the evidence of their delivery. */
+/**
+ * This phone's votes, and the evidence of their delivery. A vote cast with a credential that has
+ * since been replaced is still delivered, and is no longer shown.
+ */
 export class OwnVoteTracker implements OwnVotes {
 	private readonly table: RecordTable<StoredOwnVote[]>;
 	/** Newest first. */
 	private readonly votesByPollId = new Map<string, OwnVote[]>();
+	/** Cached, because every beacon, receipt and relay upload reads the votes of all polls. */
+	private readonly effectiveVotesByPollId = new Map<string, OwnVote[]>();
 	private readonly writtenVoteIds = new Set<string>();
 	private readonly mutex = new Mutex();
 
@@ -47,52 +52,53 @@ export class OwnVoteTracker implements OwnVotes {
 				...vote,
 				event: restoreEvent(context.codec, vote.event),
 			}));
-			this.votesByPollId.set(pollId, votes);
+			this.setVotes(pollId, votes);
 		}
+		context.notifications.on('pollChanged', ({ id }) => this.setVotes(id, this.listVotes(id)));
 	}
 
 	/** True also for a vote cast before rejoining, or with the same credential on another phone. */
 	isOwnVote({ authorKey, payload }: VerifiedEvent<'vote'>): boolean {
-		const poll = this.context.requirePoll(payload.pollId);
-		return authorKey === getVoterIdentity(this.context, poll)?.keyPair.publicKey;
+		return authorKey === this.getVoterKey(payload.pollId);
 	}
 
 	getLatestVote(pollId: string): VerifiedEvent<'vote'> | undefined {
-		return this.listVotes(pollId)[0]?.event;
+		return this.listVotesOfKey(pollId, this.getVoterKey(pollId))[0]?.event;
 	}
 
 	getView(poll: Poll): OwnVoteView | null {
-		return buildOwnVoteView(poll, this.listVotes(poll.id), this.writtenVoteIds);
+		const votes = this.listVotesOfKey(poll.id, this.getVoterKey(poll.id));
+		return buildOwnVoteView(poll, votes, this.writtenVoteIds);
 	}
 
-	/** Does nothing unless `event` takes precedence over the latest vote. */
+	/** Does nothing unless `event` takes precedence over the latest vote of its key. */
 	addVote(event: VerifiedEvent<'vote'>): Promise<void> {
 		const { pollId } = event.payload;
 		return this.mutex.runExclusive(async () => {
-			const latestVote = this.getLatestVote(pollId);
+			const earlierVotes = this.listVotesOfKey(pollId, event.authorKey);
+			const latestVote = earlierVotes[0]?.event;
 			if (!hasPrecedence(event, latestVote)) return;
 			const vote = { event, isStoredOnRelay: false, peerCount: 0, statusByAdminKey: {} };
-			await this.storeVotes(
-				pollId,
-				[vote, ...this.listVotes(pollId)].slice(0, MAX_OWN_VOTES_PER_POLL),
-			);
+			const evictedVote = earlierVotes[MAX_VOTE_COUNT_PER_POLL_AND_KEY - 1];
+			const keptVotes = this.listVotes(pollId).filter((other) => other !== evictedVote);
+			await this.storeVotes(pollId, [vote, ...keptVotes]);
 			if (latestVote) this.writtenVoteIds.delete(latestVote.id);
 		});
 	}
 
 	listEffectiveVotes(): OwnVote[] {
-		return [...this.votesByPollId.keys()].flatMap((pollId) =>
-			selectEffectiveVotes(this.context.requirePoll(pollId), this.listVotes(pollId)),
-		);
+		const effectiveVotes: OwnVote[] = [];
+		for (const votes of this.effectiveVotesByPollId.values()) effectiveVotes.push(...votes);
+		return effectiveVotes;
 	}
 
 	listUnconfirmedVotes(adminKey?: Hex): VerifiedEvent<'vote'>[] {
 		return this.listEffectiveVotes()
 			.filter((vote) => {
 				const poll = this.context.requirePoll(vote.event.payload.pollId);
+				if (!needsReceipt(poll, vote, adminKey)) return false;
 				// One receipt suffices in an old poll, or a new admin would be sent every vote ever cast.
-				const isSettled = !this.recentPolls.isRecent(poll.id) && !needsReceipt(poll, vote);
-				return !isSettled && needsReceipt(poll, vote, adminKey);
+				return this.recentPolls.isRecent(poll.id) || needsReceipt(poll, vote);
 			})
 			.map((vote) => vote.event);
 	}
@@ -125,9 +131,16 @@ export class OwnVoteTracker implements OwnVotes {
 		return this.updateEvidence(event, () => ({ isStoredOnRelay: true }));
 	}
 
-	/** Omits the votes of a credential that has since been replaced. */
+	private getVoterKey(pollId: string): Hex | undefined {
+		return getVoterIdentity(this.context, this.context.requirePoll(pollId))?.keyPair.publicKey;
+	}
+
 	private listVotes(pollId: string): OwnVote[] {
-		return (this.votesByPollId.get(pollId) ?? []).filter(({ event }) => this.isOwnVote(event));
+		return this.votesByPollId.get(pollId) ?? [];
+	}
+
+	private listVotesOfKey(pollId: string, voterKey: Hex | undefined): OwnVote[] {
+		return this.listVotes(pollId).filter(({ event }) => event.authorKey === voterKey);
 	}
 
 	private updateEvidence(
@@ -145,7 +158,17 @@ export class OwnVoteTracker implements OwnVotes {
 	private async storeVotes(pollId: string, votes: OwnVote[]): Promise<void> {
 		const storedVotes = votes.map((vote) => ({ ...vote, event: toStoredEnvelope(vote.event) }));
 		await this.table.putRecord(pollId, storedVotes);
-		this.votesByPollId.set(pollId, votes);
+		this.setVotes(pollId, votes);
 		this.context.notifications.emit('ownVoteChanged', pollId);
+	}
+
+	private setVotes(pollId: string, votes: OwnVote[]): void {
+		this.votesByPollId.set(pollId, votes);
+		const poll = this.context.requirePoll(pollId);
+		const voterKeys = new Set(votes.map(({ event }) => event.authorKey));
+		const effectiveVotes = [...voterKeys].flatMap((voterKey) =>
+			selectEffectiveVotes(poll, this.listVotesOfKey(pollId, voterKey)),
+		);
+		this.effectiveVotesByPollId.set(pollId, effectiveVotes);
 	}
 }

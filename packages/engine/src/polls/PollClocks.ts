@@ -1,9 +1,8 @@
-import type { Hex, Poll, SignedEvent } from '@hallvote/protocol';
+import type { Poll, SignedEvent } from '@hallvote/protocol';
 import type { GroupContext } from '../group/GroupContext';
 import type { RecordTable } from '../storage/RecordTable';
 
 const MIN_STORED_OFFSET_CHANGE_MS = 1_000;
-const MAX_BEACON_AGE_FOR_CLOSING_MS = 30_000;
 
 /**
  * Estimates the clock of each open poll's opening admin, because phones' clocks differ by more than
@@ -15,7 +14,6 @@ export class PollClocks {
 	private readonly storedOffsets: RecordTable<number>;
 	/** The admin's time less this phone's monotonic clock, which the user cannot change. */
 	private readonly monotonicOffsets = new Map<string, number>();
-	private readonly beaconReceivedAt = new Map<Hex, number>();
 
 	constructor(private readonly context: GroupContext) {
 		this.storedOffsets = context.openTable('clockOffset');
@@ -26,10 +24,11 @@ export class PollClocks {
 	}
 
 	applyBeacon({ authorKey, payload }: SignedEvent<'beacon'>): void {
-		this.beaconReceivedAt.set(authorKey, this.context.engine.clock.getUnixTimeMs());
 		for (const poll of this.context.state.listPolls()) {
-			if (poll.openedBy === authorKey && poll.closedAt === null)
-				this.addSample(poll.id, payload.timestamp);
+			if (poll.openedBy !== authorKey || poll.closedAt !== null) continue;
+			// After a restart, a beacon that is replayed or from a clock set back would backdate a close.
+			const minTime = this.context.hasAdminRole() ? this.getVoteTime(poll) : 0;
+			this.addSample(poll.id, Math.max(payload.timestamp, minTime));
 		}
 	}
 
@@ -37,14 +36,9 @@ export class PollClocks {
 		return Math.max(poll.openedAt, this.estimateTime(poll.id) ?? poll.openedAt);
 	}
 
-	/** A close that is stamped too early loses votes, so an old estimate yields to a later clock. */
+	/** A close that is stamped too early loses votes, and the estimate can be far behind. */
 	getClosingTime(poll: Poll): number {
-		const ownTime = this.context.engine.clock.getUnixTimeMs();
-		const beaconAgeMs = Math.abs(ownTime - (this.beaconReceivedAt.get(poll.openedBy) ?? 0));
-		const isEstimateCurrent =
-			poll.openedBy !== this.context.getOwnAdminKey() &&
-			beaconAgeMs <= MAX_BEACON_AGE_FOR_CLOSING_MS;
-		return isEstimateCurrent ? this.getVoteTime(poll) : Math.max(this.getVoteTime(poll), ownTime);
+		return Math.max(this.getVoteTime(poll), this.context.engine.clock.getUnixTimeMs());
 	}
 
 	private estimateTime(pollId: string): number | undefined {

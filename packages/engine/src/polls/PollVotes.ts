@@ -103,7 +103,7 @@ export class PollVotes {
 
 	private scheduleRelease(): void {
 		this.wasRecentlyUsed = false;
-		this.context.setTimer(IDLE_RELEASE_PERIOD_MS, () => {
+		this.context.scheduler.setTimer(IDLE_RELEASE_PERIOD_MS, () => {
 			if (this.wasRecentlyUsed) this.scheduleRelease();
 			else this.count = undefined;
 		});

@@ -79,7 +79,7 @@ export class TallyPublisher {
 	private scheduleRecount(pollId: string): void {
 		if (this.scheduledPollIds.has(pollId)) return;
 		this.scheduledPollIds.add(pollId);
-		this.context.setTimer(MIN_PUBLISH_INTERVAL_MS, () =>
+		this.context.scheduler.setTimer(MIN_PUBLISH_INTERVAL_MS, () =>
 			this.context.runInBackground(this.recountVotes(pollId)),
 		);
 	}

@@ -2,7 +2,7 @@ import { type Hex, isCredentialVoided, type KeyPair, type Poll } from '@hallvote
 import type { PollView } from '../api/views';
 import type { GroupContext } from '../group/GroupContext';
 
-export interface VoterIdentity {
+interface VoterIdentity {
 	keyPair: KeyPair;
 	credentialSignature: Hex | null;
 }

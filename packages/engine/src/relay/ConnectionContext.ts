@@ -46,7 +46,7 @@ export class ConnectionContext {
 	}
 
 	setTimer(delayMs: number, callback: () => void): CancelTimer {
-		return this.group.setTimer(delayMs, () => {
+		return this.group.scheduler.setTimer(delayMs, () => {
 			if (!this.closeSignal.aborted) callback();
 		});
 	}

@@ -69,6 +69,6 @@ export class RelayClient {
 		this.progress = this.progress.startNewEpoch();
 		context.runInBackground(this.progress.saveRecord());
 		const delayMs = Math.round(NEW_EPOCH_DELAY_MS * (1 + context.engine.random.getFraction()));
-		this.cancelReconnection = context.setTimer(delayMs, () => this.reconnect());
+		this.cancelReconnection = context.scheduler.setTimer(delayMs, () => this.reconnect());
 	}
 }

@@ -22,7 +22,7 @@ export interface FeedCursor {
 	replayRange: ReplayRange | null;
 }
 
-export interface ProgressRecord {
+interface ProgressRecord {
 	epoch: string | null;
 	cursors: Record<'control' | 'vote', FeedCursor>;
 	/** By log id: the number of events at the start of the log that need no upload. */

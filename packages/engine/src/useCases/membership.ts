@@ -93,6 +93,9 @@ async function addCredential(
 	await groups.keychain.writeGroupSecrets(context.groupId, secrets);
 	context.secrets = secrets;
 	context.notifications.emit('groupChanged');
+	for (const { id, definition } of context.state.listPolls()) {
+		if (definition.credentialPolicy) context.notifications.emit('ownVoteChanged', id);
+	}
 }
 
 export async function joinGroup(

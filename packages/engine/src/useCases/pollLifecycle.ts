@@ -48,12 +48,12 @@ export async function publishResult(
 	pollId: string,
 ): Promise<void> {
 	const { clock, yieldControl } = context.engine;
-	if (context.requirePoll(pollId).result) {
-		throw new EngineError('resultAlreadyPublished', `pollId ${pollId} already has a result`);
-	}
 	const pollVotes = votes.getPollVotes(pollId);
 	// Votes wait until the result is stored, so none is receipted as counted and then left out.
 	await pollVotes.readCount(async (count) => {
+		if (context.requirePoll(pollId).result) {
+			throw new EngineError('resultAlreadyPublished', `pollId ${pollId} already has a result`);
+		}
 		const { closedAt } = count.cutoff;
 		if (closedAt === null) throw new EngineError('pollStillOpen', `pollId ${pollId} is still open`);
 		const resultEvent = context.createAdminEvent('poll.result', {

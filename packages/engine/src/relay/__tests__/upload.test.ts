@@ -41,6 +41,18 @@ describe('a vote with no mesh link', () => {
 		expect(room.admin.views.tallies.get(pollId).tally.optionCounts).toEqual([0, 1]);
 	});
 
+	it('is replaced by a vote cast after leaving and rejoining', async () => {
+		await room.castVote(member, pollId, NO);
+		await room.castVote(member, pollId, YES);
+		await member.engine.leaveGroup(room.groupId);
+		await member.engine.joinGroup(room.eventFactory.getInviteLink());
+		await room.waitForDelivery();
+
+		await room.castVote(member, pollId, NO);
+
+		expect(room.admin.views.tallies.get(pollId).tally.optionCounts).toEqual([0, 1]);
+	});
+
 	it('is relayed while no admin is online', async () => {
 		await room.admin.engine.stop();
 

@@ -7,7 +7,7 @@ import { RelaySocket } from '../transport/RelaySocket';
 import type { EventPage, WireEventType } from '../transport/wireFormat';
 import { receiveEvents } from './receiveEvents';
 
-export interface FeedOptions<Type extends WireEventType> {
+interface FeedOptions<Type extends WireEventType> {
 	types: Type[];
 	cursor: FeedCursor;
 	/** Counts what these events can wait for: polls or admins. The count never decreases. */

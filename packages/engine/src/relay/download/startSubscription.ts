@@ -7,7 +7,7 @@ import type { EventFeed } from './EventFeed';
 /** Events that arrive within this interval share one write and, on an admin's phone, one receipt. */
 const MIN_READ_INTERVAL_MS = 200;
 
-export interface SubscriptionListener {
+interface SubscriptionListener {
 	/** Every event that the relay held is stored. Called again after each reconnection. */
 	onDownloaded?(): void;
 	onSubscribed?(socket: RelaySocket): void;

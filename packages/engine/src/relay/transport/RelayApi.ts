@@ -80,7 +80,7 @@ export class RelayApi {
 		// React Native has neither AbortSignal.timeout nor AbortSignal.any.
 		const controller = new AbortController();
 		const abortRequest = (): void => controller.abort();
-		const cancelTimeout = this.context.setTimer(REQUEST_TIMEOUT_MS, abortRequest);
+		const cancelTimeout = this.context.scheduler.setTimer(REQUEST_TIMEOUT_MS, abortRequest);
 		this.closeSignal.addEventListener('abort', abortRequest);
 		try {
 			const { data, error, response } = await sendRequest(controller.signal);

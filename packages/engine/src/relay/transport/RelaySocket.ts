@@ -84,14 +84,14 @@ export class RelaySocket {
 
 	private schedulePing(): void {
 		this.cancelTimer?.();
-		this.cancelTimer = this.context.setTimer(PING_INTERVAL_MS, () => {
+		this.cancelTimer = this.context.scheduler.setTimer(PING_INTERVAL_MS, () => {
 			this.expectMessage(PONG_TIMEOUT_MS);
 			this.sendMessage({ type: 'ping' });
 		});
 	}
 
 	private expectMessage(timeoutMs: number): void {
-		this.cancelTimer = this.context.setTimer(timeoutMs, () =>
+		this.cancelTimer = this.context.scheduler.setTimer(timeoutMs, () =>
 			this.closeWithReason(new Error(`The relay sent no message within ${timeoutMs} ms`)),
 		);
 	}
