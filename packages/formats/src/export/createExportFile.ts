@@ -16,8 +16,7 @@ export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 type VerifiableFormat = Exclude<ExportFormat, 'txt'>;
 
 /** Only plain text is translated. The other formats are the same in every language. */
-export type ExportRequest =
-	{ format: VerifiableFormat } | { format: ExportFormat; labels: MinutesLabels };
+type ExportRequest = { format: VerifiableFormat } | { format: ExportFormat; labels: MinutesLabels };
 
 /** The approximate share of an export's time that hashing and sorting the votes takes. */
 const VOTE_LIST_TIME_SHARES: Record<VerifiableFormat, number> = { xlsx: 0.15, csv: 0.4, json: 0.5 };

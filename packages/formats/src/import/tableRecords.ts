@@ -18,7 +18,7 @@ export interface TableRow {
 	cells: Map<number, TableCell>;
 }
 
-export interface Table<Row extends TableRow> {
+interface Table<Row extends TableRow> {
 	header: Row;
 	columnIndexes: Map<FieldName, number>;
 	dataRows: Row[];

@@ -6,7 +6,7 @@ const SHRINK_RATIO = 0.92;
 /** A word is broken across lines only if it still does not fit at this share of the font size. */
 const WORD_BREAK_SIZE_RATIO = 0.7;
 
-export interface FittedText {
+interface FittedText {
 	lines: string[];
 	fontSize: number;
 }

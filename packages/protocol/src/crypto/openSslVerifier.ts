@@ -2,7 +2,7 @@ import { toBase64url } from '../encoding/bytes';
 import type { SignatureVerifier } from './signatureVerification';
 
 /** The part of the API that `node:crypto` and `react-native-quick-crypto` have in common. */
-export interface OpenSslCrypto<KeyObject> {
+interface OpenSslCrypto<KeyObject> {
 	createPublicKey(input: {
 		format: 'jwk';
 		key: { kty: 'OKP'; crv: 'Ed25519'; x: string };

@@ -8,7 +8,7 @@ export type SignatureVerifier = (
 	signature: Uint8Array,
 ) => Promise<boolean>;
 
-export interface SignedMessage {
+interface SignedMessage {
 	publicKey: Hex;
 	message: Uint8Array;
 	signature: Hex;

@@ -2,7 +2,7 @@ import { stringify } from 'uuid';
 
 export { parse as parseUuid } from 'uuid';
 
-export const UUID_BYTES = 16;
+const UUID_BYTES = 16;
 
 const VERSION_BYTE_INDEX = 6;
 const VARIANT_BYTE_INDEX = 8;

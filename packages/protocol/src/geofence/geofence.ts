@@ -34,7 +34,7 @@ export type GeofenceError =
 	| 'selfIntersecting'
 	| 'zeroArea';
 
-export interface GeofenceEvaluation {
+interface GeofenceEvaluation {
 	/** `inaccurate`: the position is too imprecise to show either inside or outside. */
 	status: 'inside' | 'outside' | 'inaccurate';
 	/** From the position to the boundary, or 0 if it is within the boundary. */

@@ -6,13 +6,13 @@ import type { CredentialPolicy } from '../identity/voterCredential';
 import type { Poll } from '../polls/poll';
 import { type PollEvent, PollState } from './PollState';
 
-export interface CoAdmin {
+interface CoAdmin {
 	adminKey: Hex;
 	addedAt: number;
 }
 
 /** An event with a missing dependency becomes valid if that dependency arrives later. */
-export type MissingDependency = 'unknownAdmin' | 'unknownPoll';
+type MissingDependency = 'unknownAdmin' | 'unknownPoll';
 
 export function getEventPollId(event: PollEvent): string {
 	return event.type === 'poll.upsert' ? computePollId(event) : event.payload.pollId;

@@ -23,7 +23,7 @@ export interface CredentialPolicy {
 }
 
 /** The public part of a credential, as a vote carries it. */
-export interface CredentialProof {
+interface CredentialProof {
 	groupId: string;
 	voterKey: Hex;
 	signature: Hex;

@@ -11,7 +11,7 @@ import { isCredentialVoided, verifyCredentialProof } from '../identity/voterCred
 import { MAX_WRITE_IN_LENGTH } from '../limits';
 import { getOptionId, getOptionIndex, type PollContent, type PollDefinition } from './poll';
 
-export const CLOSING_GRACE_PERIOD_MS = 5_000;
+const CLOSING_GRACE_PERIOD_MS = 5_000;
 
 export interface Choice {
 	kind: 'option' | 'writein' | 'abstain';
@@ -35,8 +35,7 @@ export interface Vote {
 	payload: VotePayload;
 }
 
-export type ChoiceError =
-	'unknownOption' | 'writeInNotAllowed' | 'writeInInvalid' | 'abstainNotAllowed';
+type ChoiceError = 'unknownOption' | 'writeInNotAllowed' | 'writeInInvalid' | 'abstainNotAllowed';
 
 export type VoteError =
 	| ChoiceError

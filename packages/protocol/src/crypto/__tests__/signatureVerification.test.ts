@@ -8,11 +8,11 @@ import {
 	createOpenSslVerifier,
 	encodeUtf8,
 	fromHex,
-	signMessage,
 	toHex,
-	verifySignature,
 } from '../..';
 import { verifyWithNoble } from '../../../test/nobleVerifier';
+import { signMessage } from '../keyPair';
+import { verifySignature } from '../signatureVerification';
 
 const { Point } = ed25519;
 const keyPair = createKeyPair(new Uint8Array(32).fill(7));
