@@ -18,7 +18,7 @@ const FILE_ERROR_MESSAGES: Record<ImportFileError, string> = {
 	unreadable_file: 'the file is damaged, has a password, or is not Excel, CSV or JSON',
 };
 
-export interface ImportSummary {
+interface ImportSummary {
 	polls: {
 		title: string;
 		options: string[];

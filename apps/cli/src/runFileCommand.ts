@@ -5,13 +5,13 @@ import { InputError } from './InputError';
 
 const USAGE_EXIT_CODE = 2;
 
-export interface InputFile {
+interface InputFile {
 	fileName: string;
 	/** Null if the file is larger than the command's `maxFileBytes`. */
 	bytes: Uint8Array | null;
 }
 
-export interface FileCommand {
+interface FileCommand {
 	name: string;
 	description: string;
 	maxFileBytes: number;

@@ -71,9 +71,12 @@ function listSuccessLines(polls: ExportedPoll[]): string[] {
 	return [
 		...polls.flatMap(listPollLines),
 		'Not signed, so not checked: the group name, the export time, the formatting of a workbook,',
-		'and whether whole polls or late votes were left out.',
+		'whether whole polls were left out, and whether late votes were added or left out.',
 		...(hasProvisionalPoll
-			? ['A PROVISIONAL poll has no signed result, so its close or any vote may be missing.']
+			? [
+					'A PROVISIONAL poll has no signed result, so its close may be missing,',
+					'and any vote may have been added or left out.',
+				]
 			: []),
 		'',
 		'VERIFIED, provided that the app shows the same creator key fingerprint.',

@@ -10,7 +10,7 @@ import {
 import { quoteValue } from '../messages';
 import { decodeVote, formatVoteLocation } from './verifyVotes';
 
-export interface Recount {
+interface Recount {
 	problems: string[];
 	polls: ExportSourcePoll[];
 }

@@ -15,7 +15,7 @@ import { verifier } from './verifier';
 
 type AdminEvent = SignedEvent<ControlEventType>;
 
-export interface AdminEventVerification {
+interface AdminEventVerification {
 	problems: string[];
 	events: AdminEvent[];
 	/** As the events define them, in the order in which the file lists them. */

@@ -21,6 +21,10 @@ it('names the values that no signature covers', () => {
 	expect(formatReport(verification)).toMatch(/Not signed.*the group name, the export time/);
 });
 
+it.each(['late votes', 'any vote'])('says that %s can be added as well as left out', (subject) => {
+	expect(formatReport(verification)).toMatch(new RegExp(`${subject} [a-z ]*added or left out`));
+});
+
 it('marks a poll without a signed result', () => {
 	expect(formatReport(verification)).toContain('"Summer outing" (PROVISIONAL)');
 });
