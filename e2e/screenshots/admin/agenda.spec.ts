@@ -8,6 +8,7 @@ import {
 	seedOpenPoll,
 	seedVotes,
 } from '../../support/seeding';
+import { tapElement } from '../../support/tapElement';
 import { LONGEST_POLL, seedResult, SURPLUS_POLL } from './adminData';
 
 test('empty admin tab and new poll', async ({ addPhone }) => {
@@ -32,8 +33,8 @@ test('empty admin tab and new poll', async ({ addPhone }) => {
 		await page.getByRole('textbox', { name: `Option ${index + 1}` }).fill(label);
 	}
 	await page.getByRole('textbox', { name: 'Quorum' }).fill('250');
-	await page.getByRole('switch', { name: 'Allow write-in answers' }).click();
-	await page.getByRole('radio', { name: 'More than half' }).click();
+	await tapElement(page.getByRole('switch', { name: 'Allow write-in answers' }));
+	await tapElement(page.getByRole('radio', { name: 'More than half' }));
 	await page.getByText('Question', { exact: true }).scrollIntoViewIfNeeded();
 	await captureScreen(page, 'editor-filled');
 

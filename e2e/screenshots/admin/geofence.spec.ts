@@ -2,6 +2,7 @@ import { captureScreen } from '../../support/captureScreen';
 import { expect, test } from '../../support/fixtures';
 import { launchAdminTab, tapButton } from '../../support/screens';
 import { HALL_COORDINATE, seedGroup } from '../../support/seeding';
+import { tapElement } from '../../support/tapElement';
 
 const CORNERS = [
 	{ x: 70, y: 110 },
@@ -35,7 +36,7 @@ test('geofence on the grid', async ({ addPhone }) => {
 	await expect(grid).toBeVisible();
 	await captureScreen(page, 'geofence-grid-circle');
 
-	await page.getByRole('radio', { name: 'Polygon' }).click();
+	await tapElement(page.getByRole('radio', { name: 'Polygon' }));
 	await captureScreen(page, 'geofence-grid-polygon-empty');
 	for (const position of CORNERS) await grid.click({ position });
 	await captureScreen(page, 'geofence-grid-polygon');

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutStyles } from '../../components/layoutStyles';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
@@ -43,7 +43,6 @@ export function PresenterScreen({ route }: RootScreenProps<'Presenter'>): ReactE
 
 	return (
 		<View style={[styles.screen, marginStyle]}>
-			<StatusBar hidden />
 			<PresenterHeader poll={poll} hasMotif={width > 2 * PANEL_WIDTH} />
 			<ScaleToFit contentWidth={isLandscape ? 2 * PANEL_WIDTH + PANEL_GAP : PANEL_WIDTH}>
 				<View style={[styles.panels, isLandscape && styles.sideBySide]}>
