@@ -9,6 +9,7 @@ import {
 	seedGroup,
 	seedOpenPoll,
 } from '../../support/seeding';
+import { tapElement } from '../../support/tapElement';
 
 const STATES: [name: string, settings: Partial<PhoneSettings>, expectedText: string][] = [
 	['denied', { locationPermission: 'denied' }, 'Allow location'],
@@ -35,7 +36,7 @@ test('voting area states', async ({ addPhone }) => {
 
 	for (const [name, settings, expectedText] of STATES) {
 		await phone.updateSettings(settings);
-		await getCard(page, SAMPLE_POLLS.surplus.title).click();
+		await tapElement(getCard(page, SAMPLE_POLLS.surplus.title));
 		await expect(getVisibleText(page, expectedText)).toBeVisible();
 		await captureScreen(page, `poll-geofence-${name}`);
 		await tapButton(page, 'Back');

@@ -3,6 +3,7 @@ import { pickFile } from '../../support/files';
 import { expect, test } from '../../support/fixtures';
 import { fillField, getButton, getCard, tapButton, tapDialogButton } from '../../support/screens';
 import { SAMPLE_POLLS, seedGroup, seedOpenPoll, waitForPoll } from '../../support/seeding';
+import { tapElement } from '../../support/tapElement';
 import { drawGroupIcon } from './drawGroupIcon';
 
 test('first launch and creating a group', async ({ addPhone }) => {
@@ -25,10 +26,10 @@ test('first launch and creating a group', async ({ addPhone }) => {
 	await tapButton(page, 'Back');
 
 	await tapButton(page, 'Create a group');
-	await page.getByRole('switch').uncheck();
+	await tapElement(page.getByRole('switch'));
 	await tapButton(page, 'Create group');
 	await captureScreen(page, 'create-group-error');
-	await page.getByRole('switch').check();
+	await tapElement(page.getByRole('switch'));
 	await pickFile(getButton(page, 'Add group icon'), icon);
 	await expect(getButton(page, 'Remove group icon')).toBeVisible();
 	await fillField(page, 'Group name', 'Riverside Co-op');
@@ -69,7 +70,7 @@ test('group list', async ({ addPhone }) => {
 	await expect(getCard(page, 'Riverside Co-op')).toBeVisible();
 	await captureScreen(page, 'groups');
 
-	await getCard(page, 'Riverside Co-op').click();
+	await tapElement(getCard(page, 'Riverside Co-op'));
 	await tapButton(page, 'Group menu');
 	await captureScreen(page, 'hub-menu-admin');
 	await tapButton(page, 'Leave group');
@@ -93,7 +94,7 @@ test('recovery from a crashed screen', async ({ addPhone }) => {
 	const phone = await addPhone();
 	await seedGroup(phone);
 	const page = await phone.launchApp();
-	await getCard(page, 'Riverside Co-op').click();
+	await tapElement(getCard(page, 'Riverside Co-op'));
 	await tapButton(page, 'Group menu');
 
 	// The invite screen upper-cases the group's initials while it renders.

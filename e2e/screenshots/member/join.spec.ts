@@ -15,6 +15,7 @@ import {
 	seedOpenPoll,
 	waitForPoll,
 } from '../../support/seeding';
+import { tapElement } from '../../support/tapElement';
 
 test('joining', async ({ addPhone }) => {
 	const admin = await addPhone();
@@ -68,7 +69,7 @@ test('voter passes', async ({ addPhone }) => {
 
 	const page = await launchGroupHub(guest);
 	await captureScreen(page, 'polls-guest');
-	await getCard(page, SAMPLE_POLLS.treasurer.title).click();
+	await tapElement(getCard(page, SAMPLE_POLLS.treasurer.title));
 	await captureScreen(page, 'poll-credential-missing');
 
 	await guest.pointCameraAtQrCode(voidedLink!);

@@ -16,6 +16,7 @@ import {
 	tapButton,
 } from '../../support/screens';
 import { createDraftContent, seedGroup, seedOpenPoll, waitForPoll } from '../../support/seeding';
+import { tapElement } from '../../support/tapElement';
 
 function createSentence(length: number) {
 	return ''.padEnd(length, 'Extraordinary general assembly of the neighbourhood associations. ');
@@ -43,11 +44,11 @@ test('the longest allowed texts', async ({ addPhone }) => {
 	const page = await voter.launchApp();
 	await expect(getCard(page, name)).toBeVisible();
 	await captureScreen(page, 'long-text-groups');
-	await getCard(page, name).click();
+	await tapElement(getCard(page, name));
 	await expect(getVisibleText(page, '1 nearby')).toBeVisible();
 	await captureScreen(page, 'long-text-polls');
 
-	await getCard(page, title).click();
+	await tapElement(getCard(page, title));
 	await captureScreen(page, 'long-text-ballot');
 	await fillField(page, 'Your answer', `A ${createSentence(MAX_WRITE_IN_LENGTH - 2)}`);
 	await captureScreen(page, 'long-text-write-in');

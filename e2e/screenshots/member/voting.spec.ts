@@ -18,6 +18,7 @@ import {
 	seedVotes,
 	waitForPoll,
 } from '../../support/seeding';
+import { tapElement } from '../../support/tapElement';
 
 const { agenda, pets, quietHours, stairwells, surplus, treasurer } = SAMPLE_POLLS;
 
@@ -41,7 +42,7 @@ test('a vote from ballot to result', async ({ addPhone }) => {
 	await tapButton(page, 'Submit vote');
 	await captureScreen(page, 'poll-write-in-error');
 	await fillField(page, 'Your answer', '');
-	await page.getByRole('radio', { name: 'Solar panels' }).click();
+	await tapElement(page.getByRole('radio', { name: 'Solar panels' }));
 	await captureScreen(page, 'poll-ballot');
 
 	await tapButton(page, 'Submit vote');
@@ -116,9 +117,9 @@ test('drafts and a storage failure', async ({ addPhone }) => {
 	const page = await launchGroupHub(admin);
 	await captureScreen(page, 'polls-drafts');
 
-	await getCard(page, pets.title).click();
+	await tapElement(getCard(page, pets.title));
 	await admin.updateSettings({ isStorageFull: true });
-	await page.getByRole('radio', { name: 'Yes' }).click();
+	await tapElement(page.getByRole('radio', { name: 'Yes' }));
 	await tapButton(page, 'Submit vote');
 	await expect(getVisibleText(page, 'Couldn’t save to this phone')).toBeVisible();
 	await captureScreen(page, 'poll-storage-failure');

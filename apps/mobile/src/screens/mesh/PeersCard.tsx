@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { getCircleStyle } from '../../components/layoutStyles';
 import { Text } from '../../components/Text';
-import { useAppTheme } from '../../theme/theme';
+import { spacing, useAppTheme } from '../../theme/theme';
 import { PeerDiagram } from './PeerDiagram';
 import { getSignalStrength, SIGNAL_APPEARANCES, SIGNAL_STRENGTHS } from './signalStrength';
 
@@ -45,7 +45,13 @@ export function PeersCard({ peers }: Pick<ConnectivityView, 'peers'>): ReactElem
 }
 
 const styles = StyleSheet.create({
-	legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 20 },
+	legend: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		justifyContent: 'center',
+		columnGap: 20,
+		marginTop: spacing.extraSmall,
+	},
 	legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 	swatch: { ...getCircleStyle(12), borderWidth: 1.5 },
 });

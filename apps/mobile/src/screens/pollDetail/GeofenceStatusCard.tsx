@@ -7,6 +7,7 @@ import { LocationNeededIllustration } from '../../components/illustrations/Locat
 import { OutsideGeofenceIllustration } from '../../components/illustrations/OutsideGeofenceIllustration';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing, useAppTheme } from '../../theme/theme';
 import type { GeofenceBlocker } from './useGeofenceCheck';
 
@@ -14,6 +15,7 @@ export function GeofenceStatusCard({ blocker }: { blocker: GeofenceBlocker }): R
 	const { t } = useTranslation('ballot', { keyPrefix: 'geofence' });
 	const { colors } = useAppTheme();
 	const { formatDistance } = useFormatters();
+	const isShortWindow = useIsShortWindow();
 	const { reason, distanceMeters = 0 } = blocker;
 	const title = t(`${reason}.title`);
 	// A fix is too rough for more than two significant digits.
@@ -26,6 +28,7 @@ export function GeofenceStatusCard({ blocker }: { blocker: GeofenceBlocker }): R
 				illustration={
 					reason === 'outside' ? <OutsideGeofenceIllustration /> : <LocationNeededIllustration />
 				}
+				size={isShortWindow ? 'small' : 'medium'}
 				title={title}
 				message={t(`${reason}.message`, { distance })}
 			>
