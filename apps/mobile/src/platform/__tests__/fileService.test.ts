@@ -6,7 +6,7 @@ const { ImagePicker, ReactNativeFs, RNDocumentPicker } = nativeModules;
 const BYTES = Uint8Array.of(0, 255, 128);
 const BYTES_BASE64 = 'AP+A';
 
-function offerDocument({ size }: { size: number | null }) {
+function mockDocumentPicker({ size }: { size: number | null }) {
 	RNDocumentPicker.pick.mockResolvedValue([{ uri: 'content://drive/1', name: 'año.csv', size }]);
 	RNDocumentPicker.keepLocalCopy.mockImplementation(async () => {
 		files.set('/cache/new directory/import', BYTES_BASE64);
@@ -14,13 +14,13 @@ function offerDocument({ size }: { size: number | null }) {
 	});
 }
 
-function offerImage(response: object) {
+function mockImagePicker(response: object) {
 	ImagePicker.launchImageLibrary.mockImplementation((_options, callback) => callback(response));
 }
 
 describe('pickFile', () => {
 	it('reads a file of exactly maxByteLength', async () => {
-		offerDocument({ size: 3 });
+		mockDocumentPicker({ size: 3 });
 
 		expect(await fileService.pickFile(3)).toEqual({
 			status: 'picked',
@@ -30,7 +30,7 @@ describe('pickFile', () => {
 	});
 
 	it('removes its copy of the file', async () => {
-		offerDocument({ size: 3 });
+		mockDocumentPicker({ size: 3 });
 
 		await fileService.pickFile(3);
 
@@ -38,14 +38,14 @@ describe('pickFile', () => {
 	});
 
 	it('refuses a larger file without copying it', async () => {
-		offerDocument({ size: 3 });
+		mockDocumentPicker({ size: 3 });
 
 		expect(await fileService.pickFile(2)).toEqual({ status: 'tooLarge', fileName: 'año.csv' });
 		expect(RNDocumentPicker.keepLocalCopy).not.toHaveBeenCalled();
 	});
 
 	it('refuses a larger file of unreported size without reading it', async () => {
-		offerDocument({ size: null });
+		mockDocumentPicker({ size: null });
 
 		expect((await fileService.pickFile(2)).status).toBe('tooLarge');
 		expect(ReactNativeFs.readFile).not.toHaveBeenCalled();
@@ -58,7 +58,7 @@ describe('pickFile', () => {
 	});
 
 	it('rejects when the provider cannot supply the file', async () => {
-		offerDocument({ size: 3 });
+		mockDocumentPicker({ size: 3 });
 		RNDocumentPicker.keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'offline' }]);
 
 		await expect(fileService.pickFile(3)).rejects.toThrow('offline');
@@ -67,32 +67,32 @@ describe('pickFile', () => {
 
 describe('pickIcon', () => {
 	it('returns the bytes of the image', async () => {
-		offerImage({ assets: [{ base64: BYTES_BASE64 }] });
+		mockImagePicker({ assets: [{ base64: BYTES_BASE64 }] });
 
 		expect(await fileService.pickIcon()).toEqual(BYTES);
 	});
 
 	it('returns undefined when cancelled', async () => {
-		offerImage({ didCancel: true });
+		mockImagePicker({ didCancel: true });
 
 		expect(await fileService.pickIcon()).toBeUndefined();
 	});
 
 	it('refuses a GIF on iOS, which does not convert it', async () => {
-		offerImage({ assets: [{ base64: BYTES_BASE64, type: 'image/gif' }] });
+		mockImagePicker({ assets: [{ base64: BYTES_BASE64, type: 'image/gif' }] });
 
 		await expect(fileService.pickIcon()).rejects.toMatchObject({ code: 'iconInvalid' });
 	});
 
 	it('accepts a GIF on Android, which converts it', async () => {
 		setPlatform('android');
-		offerImage({ assets: [{ base64: BYTES_BASE64, type: 'image/gif' }] });
+		mockImagePicker({ assets: [{ base64: BYTES_BASE64, type: 'image/gif' }] });
 
 		expect(await fileService.pickIcon()).toEqual(BYTES);
 	});
 
 	it('rejects when the picker fails', async () => {
-		offerImage({ errorCode: 'others' });
+		mockImagePicker({ errorCode: 'others' });
 
 		await expect(fileService.pickIcon()).rejects.toThrow('errorCode others');
 	});

@@ -2,7 +2,7 @@ import type { BleAdapter, BleConnection } from '@hallvote/mesh';
 import { VirtualClock } from '@hallvote/mesh/test/VirtualClock';
 
 /** Longer than any one operation of either radio. */
-const SETTLING_TIME_MS = 3_000;
+const MAX_OPERATION_DURATION_MS = 3_000;
 
 export interface TestPhone {
 	adapter: BleAdapter;
@@ -30,10 +30,10 @@ export class AdapterPair<Phone extends TestPhone> {
 		[this.central, this.peripheral] = createPhones(this.clock);
 	}
 
-	/** Lets virtual time pass, and then returns `promise`. */
-	async settle<Result>(promise?: Promise<Result>) {
+	/** Advances the clock until every operation has finished, and then returns `promise`. */
+	async runUntilIdle<Result>(promise?: Promise<Result>) {
 		promise?.catch(() => undefined);
-		await this.clock.advanceTime(SETTLING_TIME_MS);
+		await this.clock.advanceTime(MAX_OPERATION_DURATION_MS);
 		return promise as Promise<Result>;
 	}
 
@@ -45,12 +45,12 @@ export class AdapterPair<Phone extends TestPhone> {
 
 	async scanForIds() {
 		const bleIds = new Set<string>();
-		await this.settle(this.central.adapter.startScan(({ bleId }) => bleIds.add(bleId)));
+		await this.runUntilIdle(this.central.adapter.startScan(({ bleId }) => bleIds.add(bleId)));
 		return [...bleIds];
 	}
 
 	async connect() {
-		const outbound = await this.settle(this.central.adapter.connect(this.peripheral.bleId));
+		const outbound = await this.runUntilIdle(this.central.adapter.connect(this.peripheral.bleId));
 		return { outbound, inbound: this.inboundConnections.at(-1)! };
 	}
 }

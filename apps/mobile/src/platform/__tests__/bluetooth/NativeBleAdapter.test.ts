@@ -14,7 +14,7 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 			radio = new MockRadio(clock);
 			return [createMockPhone(radio, platform), createMockPhone(radio, platform)];
 		});
-		await pair.settle();
+		await pair.runUntilIdle();
 		await pair.startAdvertising();
 	});
 
@@ -40,7 +40,7 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 			const { stateListener, setPermission } = createUnauthorizedPhone();
 
 			setPermission('granted');
-			await pair.settle();
+			await pair.runUntilIdle();
 
 			expect(stateListener).toHaveBeenLastCalledWith('on');
 		});
@@ -67,7 +67,9 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 	it('delivers a frame written before the subscription completes', async () => {
 		const connectPromise = pair.central.adapter.connect(pair.peripheral.bleId);
 
-		await pair.settle(connectPromise.then((connection) => connection.writeFrame(Uint8Array.of(7))));
+		await pair.runUntilIdle(
+			connectPromise.then((connection) => connection.writeFrame(Uint8Array.of(7))),
+		);
 
 		expect(recordEvents(pair.inboundConnections[0])).toEqual([[7]]);
 	});
@@ -133,7 +135,7 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 
 		pair.central.adapter.cancelConnect(pair.peripheral.bleId);
 
-		await expect(pair.settle(attempt)).rejects.toThrow();
+		await expect(pair.runUntilIdle(attempt)).rejects.toThrow();
 		expect(radio.links.size).toBe(0);
 	});
 
@@ -146,7 +148,7 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 
 		pair.central.adapter.cancelConnect(pair.peripheral.bleId);
 
-		await expect(pair.settle(attempt)).rejects.toThrow();
+		await expect(pair.runUntilIdle(attempt)).rejects.toThrow();
 		expect(radio.links.size).toBe(0);
 	});
 
@@ -166,7 +168,7 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 
 		pair.peripheral.setPowered(false);
 
-		await expect(pair.settle(attempt)).rejects.toThrow('errorCode 205');
+		await expect(pair.runUntilIdle(attempt)).rejects.toThrow('errorCode 205');
 	});
 
 	it('closes a connection to a peer whose service is gone', async () => {
@@ -175,7 +177,7 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 
 		await pair.peripheral.adapter.closeServer();
 
-		expect(recordEvents(await pair.settle(attempt))).toEqual(['close']);
+		expect(recordEvents(await pair.runUntilIdle(attempt))).toEqual(['close']);
 		expect(radio.links.size).toBe(0);
 	});
 
@@ -184,7 +186,7 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 		const [link] = radio.links;
 
 		pair.peripheral.peripheralModule.handleSubscription(link);
-		await pair.settle(outbound.writeFrame(Uint8Array.of(1)));
+		await pair.runUntilIdle(outbound.writeFrame(Uint8Array.of(1)));
 
 		expect(recordEvents(inbound)).toEqual(['close']);
 		expect(recordEvents(pair.inboundConnections[1])).toEqual([[1]]);
@@ -194,7 +196,7 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 		const { outbound } = await pair.connect();
 
 		outbound.close();
-		await pair.settle();
+		await pair.runUntilIdle();
 
 		const { events } = pair.central.centralModule;
 		expect(events.countListeners('ReadEvent', 'DisconnectionEvent')).toBe(0);
@@ -202,10 +204,10 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 
 	it('disconnects the connections that the system restores', async () => {
 		const { centralModule } = pair.central;
-		const device = await pair.settle(centralModule.connectToDevice(pair.peripheral.bleId));
+		const device = await pair.runUntilIdle(centralModule.connectToDevice(pair.peripheral.bleId));
 
 		centralModule.events.emit('RestoreStateEvent', { connectedPeripherals: [device] });
-		await pair.settle();
+		await pair.runUntilIdle();
 
 		expect(radio.links.size).toBe(0);
 	});

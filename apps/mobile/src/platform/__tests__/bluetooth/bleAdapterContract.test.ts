@@ -49,7 +49,7 @@ describe.each([
 
 	beforeEach(async () => {
 		pair = new AdapterPair(createPhones);
-		await pair.settle();
+		await pair.runUntilIdle();
 		await pair.startAdvertising();
 	});
 
@@ -60,7 +60,7 @@ describe.each([
 
 			pair.central.setPowered(false);
 			pair.central.setPowered(true);
-			await pair.settle();
+			await pair.runUntilIdle();
 
 			expect(listener.mock.calls.flat()).toEqual(['on', 'off', 'on']);
 		});
@@ -71,14 +71,14 @@ describe.each([
 
 			unsubscribe();
 			pair.central.setPowered(false);
-			await pair.settle();
+			await pair.runUntilIdle();
 
 			expect(listener).not.toHaveBeenCalledWith('off');
 		});
 
 		it.each(['startScan', 'openServer'] as const)('rejects %s while off', async (method) => {
 			pair.central.setPowered(false);
-			await pair.settle();
+			await pair.runUntilIdle();
 
 			await expect(pair.central.adapter[method](jest.fn())).rejects.toThrow('off');
 		});
@@ -90,7 +90,7 @@ describe.each([
 				const events = [outbound, inbound].map(recordEvents);
 
 				pair[role].setPowered(false);
-				await pair.settle();
+				await pair.runUntilIdle();
 
 				expect(events).toEqual([['close'], ['close']]);
 			},
@@ -102,7 +102,7 @@ describe.each([
 
 			pair.central.setPowered(false);
 			pair.central.setPowered(true);
-			await pair.settle();
+			await pair.runUntilIdle();
 
 			expect(onResult).not.toHaveBeenCalled();
 		});
@@ -110,7 +110,7 @@ describe.each([
 		it('accepts one connection on a server reopened after a power cycle', async () => {
 			pair.peripheral.setPowered(false);
 			pair.peripheral.setPowered(true);
-			await pair.settle();
+			await pair.runUntilIdle();
 
 			await pair.startAdvertising();
 			await pair.connect();
@@ -138,7 +138,7 @@ describe.each([
 			await pair.central.adapter.startScan(onResult);
 			await pair.central.adapter.startScan(onResult);
 
-			await pair.settle(pair.central.adapter.stopScan());
+			await pair.runUntilIdle(pair.central.adapter.stopScan());
 
 			expect(onResult).not.toHaveBeenCalled();
 		});
@@ -166,7 +166,7 @@ describe.each([
 
 			pair.central.adapter.cancelConnect(pair.peripheral.bleId);
 
-			await expect(pair.settle(attempt)).rejects.toThrow();
+			await expect(pair.runUntilIdle(attempt)).rejects.toThrow();
 			expect(pair.inboundConnections).toEqual([]);
 		});
 
@@ -174,7 +174,7 @@ describe.each([
 			(await pair.connect()).outbound.close();
 
 			const { outbound, inbound } = await pair.connect();
-			await pair.settle(outbound.writeFrame(Uint8Array.of(1)));
+			await pair.runUntilIdle(outbound.writeFrame(Uint8Array.of(1)));
 
 			expect(recordEvents(inbound)).toEqual([[1]]);
 		});
@@ -183,7 +183,7 @@ describe.each([
 			const { outbound, inbound } = await pair.connect();
 
 			await pair.peripheral.adapter.stopAdvertising();
-			await pair.settle(inbound.writeFrame(Uint8Array.of(1)));
+			await pair.runUntilIdle(inbound.writeFrame(Uint8Array.of(1)));
 
 			expect(recordEvents(outbound)).toEqual([[1]]);
 		});
@@ -200,7 +200,8 @@ describe.each([
 				Array.from({ length: sender.maxFrameLength }, (_, index) => (offset + index) % 256),
 			);
 
-			for (const frame of frames) await pair.settle(sender.writeFrame(Uint8Array.from(frame)));
+			for (const frame of frames)
+				await pair.runUntilIdle(sender.writeFrame(Uint8Array.from(frame)));
 
 			expect(events).toEqual(frames);
 		});
@@ -227,7 +228,7 @@ describe.each([
 
 			connection.close();
 			connection.close();
-			await pair.settle();
+			await pair.runUntilIdle();
 
 			expect(events).toEqual([]);
 		});
@@ -235,11 +236,11 @@ describe.each([
 
 	it('replays earlier frames and the closure to a late listener', async () => {
 		const { outbound, inbound } = await pair.connect();
-		await pair.settle(outbound.writeFrame(Uint8Array.of(1)));
-		await pair.settle(outbound.writeFrame(Uint8Array.of(2)));
+		await pair.runUntilIdle(outbound.writeFrame(Uint8Array.of(1)));
+		await pair.runUntilIdle(outbound.writeFrame(Uint8Array.of(2)));
 
 		outbound.close();
-		await pair.settle();
+		await pair.runUntilIdle();
 
 		expect(recordEvents(inbound)).toEqual([[1], [2], 'close']);
 	});
@@ -247,7 +248,7 @@ describe.each([
 	it('closes inbound connections with the server', async () => {
 		const { inbound } = await pair.connect();
 
-		await pair.settle(pair.peripheral.adapter.closeServer());
+		await pair.runUntilIdle(pair.peripheral.adapter.closeServer());
 
 		expect(recordEvents(inbound)).toEqual(['close']);
 	});
