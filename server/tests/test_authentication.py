@@ -79,6 +79,13 @@ async def test_a_socket_cannot_upload_before_it_subscribes(group):
     assert await group.get_all_events() == []
 
 
+async def test_closes_a_socket_whose_first_message_is_an_invalid_upload(group):
+    async with group.open_socket() as socket:
+        await socket.send_message("event", requestId=1, events=[])
+
+        assert await socket.receive_close_code() == 4422
+
+
 async def test_closes_a_socket_that_never_subscribes(group):
     async with group.open_socket() as socket:
         assert await socket.receive_close_code() == 4408

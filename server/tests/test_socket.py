@@ -136,7 +136,7 @@ async def test_stays_open_after_a_refused_upload(group):
         assert await socket.receive_message() == {"type": "pong"}
 
 
-@pytest.mark.parametrize("frame", ["", "{", "[]", '{"type": "unknown"}', b"binary"])
+@pytest.mark.parametrize("frame", ["", "{", "[]", '{"type": "unknown", "requestId": 1}', b"binary"])
 async def test_closes_on_a_malformed_message(group, frame):
     async with group.subscribe_live() as socket:
         await socket.connection.send(frame)

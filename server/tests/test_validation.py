@@ -13,6 +13,10 @@ def create_ids(count):
     return [create_id() for _ in range(count)]
 
 
+def list_invalid_fields(response):
+    return [error.partition(":")[0] for error in response.json()["message"].split("; ")]
+
+
 @pytest.mark.parametrize(
     ("envelope", "field"),
     [
@@ -77,11 +81,25 @@ async def test_stores_nothing_of_a_refused_batch(group):
 
 
 async def test_bounds_the_size_of_an_error_message(group):
-    unknown_fields = {f"{index}{'x' * 1_000}": 0 for index in range(500)}
+    envelope_with_long_field_name = create_envelope(**{"x" * 1_000: 0})
+
+    response = await group.post_events([envelope_with_long_field_name] * 500)
+
+    assert len(response.json()["message"]) < 4_000
+
+
+async def test_reports_many_unknown_fields_as_one_error(group):
+    unknown_fields = {f"field{index}": 0 for index in range(12)}
 
     response = await group.post_events([create_envelope(**unknown_fields)])
 
-    assert len(response.json()["message"]) < 4_000
+    assert list_invalid_fields(response) == ["body.events.0"]
+
+
+async def test_stops_at_the_first_invalid_vote_id_of_a_receipt(group):
+    response = await group.post_events([create_receipt("x", "y")])
+
+    assert list_invalid_fields(response) == ["body.events.0.voteIds.0"]
 
 
 @pytest.mark.parametrize(

@@ -26,6 +26,17 @@ class WireModel(BaseModel):
         alias_generator=to_camel, validate_by_name=True, serialize_by_alias=True, extra="forbid"
     )
 
+    @model_validator(mode="before")
+    @classmethod
+    def check_field_count(cls, value: object) -> object:
+        # Pydantic builds an error for each unknown field, and 1 MiB of them would stall the
+        # event loop for a second.
+        if isinstance(value, dict) and len(value) > limits.MAX_FIELDS_PER_OBJECT:
+            raise ValueError(
+                f"expected at most {limits.MAX_FIELDS_PER_OBJECT} fields, got {len(value)}"
+            )
+        return value
+
 
 class EventType(StrEnum):
     GROUP_UPDATE = "group.update"
@@ -69,9 +80,11 @@ TypeFilter = Annotated[
     Field(min_length=1, max_length=len(EventType), description="Any types but vote.receipt."),
     AfterValidator(reject_receipt_type),
 ]
-RequestedVoteIds = Annotated[list[UUID], Field(max_length=limits.MAX_VOTE_IDS_PER_QUERY)]
+RequestedVoteIds = Annotated[
+    list[UUID], Field(max_length=limits.MAX_VOTE_IDS_PER_QUERY, fail_fast=True)
+]
 ReceiptVoteIds = Annotated[
-    list[UUID], Field(min_length=1, max_length=limits.MAX_VOTE_IDS_PER_RECEIPT)
+    list[UUID], Field(min_length=1, max_length=limits.MAX_VOTE_IDS_PER_RECEIPT, fail_fast=True)
 ]
 # The schema leaves out null, because the field is either a list or absent.
 OptionalReceiptVoteIds = Annotated[

@@ -2,6 +2,7 @@
 
 import asyncio
 from contextlib import suppress
+from typing import Literal
 
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
@@ -16,7 +17,8 @@ CLOSE_CODE_BASE = 4000
 CLOSE_TIMEOUT_SECONDS = 5
 
 
-class RequestReference(WireModel, extra="ignore"):
+class UploadReference(WireModel, extra="ignore"):
+    type: Literal["event"]
     request_id: SafeInteger
 
 
@@ -27,21 +29,21 @@ class MessageSocket:
         self._websocket = websocket
 
     async def receive_message(self) -> AnyClientMessage:
-        """Return the next valid message.
+        """Raise `RelayError` if the next message is invalid."""
+        return _parse_message(await self._receive_frame())
 
-        An invalid message that has a `requestId` is answered with an error. Any other raises.
-        """
+    async def receive_session_message(self) -> AnyClientMessage:
+        """Like `receive_message`, but answer an invalid upload with an error and skip it."""
         while True:
             frame = await self._receive_frame()
             try:
-                return ClientMessage.model_validate_json(frame).root
-            except ValidationError as validation_error:
-                error = create_validation_error(validation_error.errors())
-            try:
-                request_id = RequestReference.model_validate_json(frame).request_id
-            except ValidationError:
-                raise error from None
-            await self.send_error(error, request_id)
+                return _parse_message(frame)
+            except RelayError as error:
+                try:
+                    upload = UploadReference.model_validate_json(frame)
+                except ValidationError:
+                    raise error from None
+                await self.send_error(error, upload.request_id)
 
     async def send_frame(self, frame: str) -> None:
         try:
@@ -72,3 +74,10 @@ class MessageSocket:
         if frame is None:
             raise RelayError(ErrorCode.INVALID_REQUEST, "message: expected text, got binary")
         return frame
+
+
+def _parse_message(frame: str) -> AnyClientMessage:
+    try:
+        return ClientMessage.model_validate_json(frame).root
+    except ValidationError as error:
+        raise create_validation_error(error.errors()) from None

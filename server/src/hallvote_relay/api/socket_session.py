@@ -67,7 +67,7 @@ class SocketSession:
 
     async def _handle_messages(self) -> None:
         while True:
-            await self._handle_message(await self.socket.receive_message())
+            await self._handle_message(await self.socket.receive_session_message())
 
     async def _handle_message(self, message: AnyClientMessage) -> None:
         match message:
