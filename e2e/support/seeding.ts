@@ -114,7 +114,7 @@ export async function waitForPoll(
 	return (await getPoll())!;
 }
 
-export async function waitForPeers(phone: Phone, groupId: string, minPeerCount = 1) {
+async function waitForPeers(phone: Phone, groupId: string, minPeerCount = 1) {
 	await expect
 		.poll(async () => (await phone.getEngineState()).connectivity[groupId]?.peers.length)
 		.toBeGreaterThanOrEqual(minPeerCount);

@@ -8,7 +8,7 @@ import type {
 	TransportState,
 } from '../src/transport/MeshTransport';
 
-export const FAKE_LINK_LATENCY_MS = 10;
+const FAKE_LINK_LATENCY_MS = 10;
 const FAKE_RSSI = -60;
 
 type Listener = (event: TransportEvent) => void | Promise<void>;

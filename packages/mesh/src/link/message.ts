@@ -12,7 +12,7 @@ const LENGTH_BITS = 17;
 export const LINK_CONTROL_CHANNEL = 0;
 export const MAX_GROUP_COUNT = 127;
 
-export interface LinkControlMessage extends Pick<OutboundMessage, 'payload' | 'onStatus'> {
+interface LinkControlMessage extends Pick<OutboundMessage, 'payload' | 'onStatus'> {
 	priority: 'linkControl';
 }
 

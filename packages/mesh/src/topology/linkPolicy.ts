@@ -8,7 +8,7 @@ import { preferItems } from './preferItems';
  * Seven links in all. Inbound capacity exceeds outbound demand, so a room cannot fill up, and no
  * number of inbound connections can displace the peers that this phone chose.
  */
-export const MAX_LINK_COUNT_BY_ROLE: Readonly<Record<LinkRole, number>> = {
+const MAX_LINK_COUNT_BY_ROLE: Readonly<Record<LinkRole, number>> = {
 	central: 3,
 	peripheral: 4,
 };

@@ -12,7 +12,7 @@ const MIN_CELL_SIZE_DP = 32;
 const CELL_SIZES_METERS = [5, 10, 20, 50, 100, 200, 500, 1_000, 2_000, 5_000, 10_000, 20_000];
 const MAX_CELL_SIZE_METERS = 50_000;
 
-export interface Point {
+interface Point {
 	x: number;
 	y: number;
 }
