@@ -8,9 +8,14 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-	async addPhone({ context }, use) {
+	async context({ context }, use) {
 		const uncaughtErrors: unknown[] = [];
 		context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
+		await use(context);
+		expect(uncaughtErrors).toEqual([]);
+	},
+
+	async addPhone({ context }, use) {
 		const headlessPage = await context.newPage();
 		await headlessPage.goto(`${process.env.PREVIEW_URL}/headless`);
 		let phoneCount = 0;
@@ -20,8 +25,6 @@ export const test = baseTest.extend<Fixtures>({
 			await phone.startHeadless(settings);
 			return phone;
 		});
-
-		expect(uncaughtErrors).toEqual([]);
 	},
 });
 

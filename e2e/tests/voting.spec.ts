@@ -103,6 +103,7 @@ test('a vote that cannot be stored shows an error and no delivery state', async 
 
 	await expect(getVisibleText(page, 'Couldn’t save to this phone')).toBeVisible();
 	await tapButton(page, 'Back');
+	await tapDialogButton(page, 'Discard');
 	await expect(getCard(page, agenda.title)).toContainText('Not voted');
 });
 

@@ -1,73 +1,11 @@
-import { startFakeRelay } from '@hallvote/fake-relay';
 import getPort from 'get-port';
 import { parseArgs, styleText } from 'node:util';
-import { resolveRepositoryPath } from './paths';
-import { startPreviewServer } from './previewServer';
-import { createDevelopmentOperator, DEVELOPMENT_OPERATOR, startRelayServer } from './relayServer';
-import { startServerProcess } from './serverProcess';
 import { type Service, StartupError } from './Service';
-import { DATABASE_URL, formatLoopbackUrl, METRO_PORT, PREVIEW_PORT, RELAY_PORT } from './settings';
-
-interface ServiceDefinition {
-	/** In upper case, it also prefixes the `_PORT` environment variable. */
-	name: string;
-	port: number;
-	start(): Promise<Service>;
-	/** What to find at each URL path. */
-	descriptions: Record<string, string>;
-	failureEffect: string;
-}
+import { fakeRelay, metro, preview, relay, type ServiceDefinition } from './serviceDefinitions';
+import { formatLoopbackUrl } from './settings';
 
 const NAME_COLUMN_WIDTH = 9;
 const URL_COLUMN_WIDTH = 38;
-
-const preview: ServiceDefinition = {
-	name: 'Preview',
-	port: PREVIEW_PORT,
-	start: () => startPreviewServer({ port: PREVIEW_PORT, relayPort: RELAY_PORT }),
-	descriptions: { '/devices': 'three phones: start here', '/': 'one phone per tab' },
-	failureEffect: 'The app cannot run in a browser.',
-};
-
-const relay: ServiceDefinition = {
-	name: 'Relay',
-	port: RELAY_PORT,
-	async start() {
-		const databaseUrl = DATABASE_URL;
-		const server = await startRelayServer({
-			databaseUrl,
-			port: RELAY_PORT,
-			previewPort: PREVIEW_PORT,
-		});
-		await createDevelopmentOperator(databaseUrl);
-		return server;
-	},
-	descriptions: {
-		'/health': `operator ${DEVELOPMENT_OPERATOR.email}, password ${DEVELOPMENT_OPERATOR.password}`,
-	},
-	failureEffect: 'The app runs with the relay Offline.',
-};
-
-const fakeRelay: ServiceDefinition = {
-	...relay,
-	start: () => startFakeRelay({ port: RELAY_PORT }),
-	descriptions: { '': 'the in-memory fake' },
-};
-
-const metro: ServiceDefinition = {
-	name: 'Metro',
-	port: METRO_PORT,
-	start: () =>
-		startServerProcess({
-			name: 'metro',
-			command: ['react-native', 'start', '--no-interactive', '--port', String(METRO_PORT)],
-			workingDirectory: resolveRepositoryPath('apps/mobile'),
-			port: METRO_PORT,
-			readinessPath: '/status',
-		}),
-	descriptions: { '': 'for npm run android and npm run ios' },
-	failureEffect: 'Debug builds on phones cannot load the app.',
-};
 
 const runningServices: Service[] = [];
 

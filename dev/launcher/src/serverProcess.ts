@@ -4,6 +4,7 @@ import { type Service, StartupError } from './Service';
 import { formatLoopbackUrl } from './settings';
 
 const READINESS_POLL_INTERVAL_MS = 200;
+const READINESS_TIMEOUT_MS = 120_000;
 
 interface ServerProcessOptions {
 	/** Prefixes each line of output. */
@@ -43,16 +44,22 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
 	let hasExited = false;
 	void subprocess.then(() => (hasExited = true));
 
-	const readinessUrl = formatLoopbackUrl(port) + options.readinessPath;
-	await waitUntil(() => hasExited || isResponding(readinessUrl), {
-		interval: READINESS_POLL_INTERVAL_MS,
-	});
-	if (hasExited) throw new StartupError(`It exited at once. See the [${name}] lines above.`);
+	async function stop(): Promise<void> {
+		subprocess.kill();
+		await subprocess;
+	}
 
-	return {
-		async stop() {
-			subprocess.kill();
-			await subprocess;
-		},
-	};
+	const readinessUrl = formatLoopbackUrl(port) + options.readinessPath;
+	try {
+		await waitUntil(() => hasExited || isResponding(readinessUrl), {
+			interval: READINESS_POLL_INTERVAL_MS,
+			timeout: READINESS_TIMEOUT_MS,
+		});
+	} catch {
+		await stop();
+	}
+	if (hasExited) {
+		throw new StartupError(`${readinessUrl} never answered 200. See the [${name}] lines above.`);
+	}
+	return { stop };
 }

@@ -1,7 +1,7 @@
 const { env } = process;
 
-export const DATABASE_URL: string =
-	env.DATABASE_URL || 'postgresql://postgres:postgres@127.0.0.1:5432/postgres';
+export const DEFAULT_DATABASE_URL = 'postgresql://postgres:postgres@127.0.0.1:5432/postgres';
+export const DATABASE_URL: string = env.DATABASE_URL || DEFAULT_DATABASE_URL;
 export const PREVIEW_PORT = Number(env.PREVIEW_PORT || 5173);
 export const RELAY_PORT = Number(env.RELAY_PORT || 8000);
 export const METRO_PORT = Number(env.METRO_PORT || 8081);

@@ -6,7 +6,12 @@ const QUIET_ZONE_PIXELS = 40;
 /** Rasterises the image on white, and returns the text of the QR code in it, if any. */
 export async function decodeQrCode(imageUrl: string): Promise<string | undefined> {
 	const image = Object.assign(new Image(), { src: imageUrl });
-	await image.decode();
+	try {
+		await image.decode();
+	} catch {
+		// A file that the browser cannot display holds no QR code.
+		return undefined;
+	}
 	const imageHeight = Math.round((IMAGE_WIDTH_PIXELS * image.height) / image.width);
 	const width = IMAGE_WIDTH_PIXELS + 2 * QUIET_ZONE_PIXELS;
 	const height = imageHeight + 2 * QUIET_ZONE_PIXELS;

@@ -72,10 +72,11 @@ async function holdMeeting(
  */
 export async function loadSampleMeeting(phoneIds: string[], voterCount: number): Promise<string> {
 	const lockReleases = await Promise.all(phoneIds.map(acquirePhoneLock));
-	const phones = await Promise.all(phoneIds.map(startStoredPhone));
-	const [admin, ...members] = phones;
-	if (!admin) throw new Error('phoneIds is empty');
+	const phones: HeadlessPhone[] = [];
 	try {
+		for (const phoneId of phoneIds) phones.push(await startStoredPhone(phoneId));
+		const [admin, ...members] = phones;
+		if (!admin) throw new Error('phoneIds is empty');
 		return await holdMeeting(admin, members, voterCount);
 	} finally {
 		await Promise.all(phones.map((phone) => phone.stop()));
