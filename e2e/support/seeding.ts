@@ -113,9 +113,3 @@ export async function waitForPoll(
 	await expect.poll(getPoll, { intervals: [100] }).toMatchObject({ id: pollId, ...expectedFields });
 	return (await getPoll())!;
 }
-
-async function waitForPeers(phone: Phone, groupId: string, minPeerCount = 1) {
-	await expect
-		.poll(async () => (await phone.getEngineState()).connectivity[groupId]?.peers.length)
-		.toBeGreaterThanOrEqual(minPeerCount);
-}

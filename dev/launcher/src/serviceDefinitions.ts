@@ -7,7 +7,6 @@ import type { Service } from './Service';
 import {
 	DATABASE_URL,
 	DEFAULT_DATABASE_URL,
-	formatLoopbackUrl,
 	METRO_PORT,
 	PREVIEW_PORT,
 	RELAY_PORT,
