@@ -76,9 +76,11 @@ export class GroupRegistry {
 		if (!session) return;
 		await session.context.storage.removeValues([MEMBERSHIP_KEY]);
 		this.sessions.delete(groupId);
-		await session.stop();
-		await this.deleteGroupData(groupId);
+		const stopPromise = session.stop();
+		// Calls for this group fail from here on, so subscribers must not wait for the deletion.
 		this.engine.emitUpdate({ type: 'groupRemoved', groupId });
+		await stopPromise;
+		await this.deleteGroupData(groupId);
 	}
 
 	private async loadGroup(groupId: string): Promise<GroupSession | undefined> {

@@ -82,6 +82,16 @@ describe('leaving', () => {
 		expect(screen.getByText(/Vote together/)).toBeOnTheScreen();
 	});
 
+	it('offers no tab of the group while its data is being deleted', async () => {
+		const { phone, app } = await createMemberScenario();
+		jest.spyOn(phone.secureStorage, 'removeSecret').mockReturnValue(new Promise(() => {}));
+		await openLeaveDialog(app);
+
+		await app.press('Leave');
+
+		expect(screen.queryAllByRole('tab')).toHaveLength(0);
+	});
+
 	it('keeps the group if it is cancelled', async () => {
 		const { phone, app } = await createMemberScenario();
 		await openLeaveDialog(app);
