@@ -42,7 +42,7 @@ export function StatisticsCard({ statistics }: { statistics: Statistic[] }): Rea
 }
 
 const styles = StyleSheet.create({
-	card: { rowGap: spacing.small, columnGap: 0, paddingHorizontal: 0, paddingVertical: 10 },
+	card: { rowGap: spacing.small, paddingHorizontal: 0, paddingVertical: 10 },
 	row: { flexDirection: 'row' },
 	cell: { paddingLeft: spacing.large, paddingRight: spacing.extraSmall, paddingBottom: 2 },
 	cellInRow: { flex: 1 },

@@ -7,8 +7,9 @@ import { FractionBar } from '../FractionBar';
 import { layoutStyles } from '../layoutStyles';
 import { Text } from '../Text';
 import type { TallyBar } from './tallyBars';
+import { computeVotePercent } from './votePercent';
 
-export const PERCENT_COLUMN_WIDTH = 42;
+export const PERCENT_COLUMN_WIDTH_DP = 54;
 
 const BAR_COLORS: Record<TallyBar['kind'], ColorName> = {
 	leader: 'primary',
@@ -25,7 +26,7 @@ export const TallyBarRow = memo(function TallyBarRow({
 	const { t } = useTranslation('results');
 	const { colors } = useAppTheme();
 	const isLargeText = useIsLargeText();
-	const percent = Math.round(100 * fraction);
+	const percent = computeVotePercent(fraction);
 
 	return (
 		<View accessible role="group" aria-label={t('barSummary', { label, count, percent })}>
@@ -57,5 +58,5 @@ const styles = StyleSheet.create({
 	wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
 	wideLabel: { flexGrow: 1, maxWidth: '100%' },
 	count: { marginLeft: spacing.medium },
-	percent: { minWidth: PERCENT_COLUMN_WIDTH, paddingLeft: spacing.small },
+	percent: { minWidth: PERCENT_COLUMN_WIDTH_DP, paddingLeft: spacing.small },
 });

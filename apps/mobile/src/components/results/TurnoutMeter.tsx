@@ -7,7 +7,7 @@ import { layoutStyles } from '../layoutStyles';
 import { Text } from '../Text';
 import { computeTurnoutPercent } from './turnout';
 
-const BAR_HEIGHT = 6;
+const BAR_HEIGHT_DP = 6;
 
 interface TurnoutMeterProps {
 	voterCount: number;
@@ -29,7 +29,7 @@ export function TurnoutMeter({ voterCount, credentialCount }: TurnoutMeterProps)
 			</View>
 			<FractionBar
 				fraction={percent / 100}
-				height={BAR_HEIGHT}
+				height={BAR_HEIGHT_DP}
 				fillColor={colors.tertiary}
 				trackColor={colors.surfaceVariant}
 			/>

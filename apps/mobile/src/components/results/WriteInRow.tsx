@@ -6,7 +6,7 @@ import { spacing, useAppTheme } from '../../theme/theme';
 import { CardSegment } from '../CardSegment';
 import { layoutStyles } from '../layoutStyles';
 import { Text } from '../Text';
-import { PERCENT_COLUMN_WIDTH } from './TallyBarRow';
+import { PERCENT_COLUMN_WIDTH_DP } from './TallyBarRow';
 
 export const WriteInRow = memo(function WriteInRow({ text, count }: WriteInCount): ReactElement {
 	const { t } = useTranslation('results');
@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
 		marginHorizontal: spacing.large,
 		paddingVertical: 2,
 		paddingLeft: spacing.medium,
-		paddingRight: PERCENT_COLUMN_WIDTH,
+		paddingRight: PERCENT_COLUMN_WIDTH_DP,
 		borderLeftWidth: 2,
 	},
 });

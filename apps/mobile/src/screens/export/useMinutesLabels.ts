@@ -1,6 +1,7 @@
 import type { MinutesLabels } from '@hallvote/formats';
 import { useTranslation } from 'react-i18next';
 import { computeTurnoutPercent } from '../../components/results/turnout';
+import { computeVotePercent } from '../../components/results/votePercent';
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** The wording of the plain-text export, in the app's language. */
@@ -30,6 +31,6 @@ export function useMinutesLabels(): MinutesLabels {
 				: t(`results:${outcome.kind}.headline`),
 		formatDateTime: (timeMs) => `${formatDate(timeMs)}, ${formatTime(timeMs)}`,
 		formatNumber,
-		formatPercent: (fraction) => t('results:percent', { percent: Math.round(100 * fraction) }),
+		formatPercent: (fraction) => t('results:percent', { percent: computeVotePercent(fraction) }),
 	};
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FractionBar } from '../../components/FractionBar';
 import { layoutStyles } from '../../components/layoutStyles';
 import { listTallyBars, type TallyBar } from '../../components/results/tallyBars';
+import { computeVotePercent } from '../../components/results/votePercent';
 import { presenterColors, spacing } from '../../theme/theme';
 import { fitFontSize } from './fitFontSize';
 import { getListDensity, type ListDensity, MAX_LABEL_LINE_COUNT } from './listDensity';
@@ -15,7 +16,7 @@ function ResultBar({ bar, density }: { bar: TallyBar; density: ListDensity }): R
 	const { label, count, fraction } = bar;
 	const { fontSize } = density;
 	const isLeader = bar.kind === 'leader';
-	const percent = Math.round(100 * fraction);
+	const percent = computeVotePercent(fraction);
 
 	return (
 		<View
@@ -40,7 +41,7 @@ function ResultBar({ bar, density }: { bar: TallyBar; density: ListDensity }): R
 					size={0.8 * fontSize}
 					weight="400"
 					color="onBackgroundVariant"
-					style={[styles.percent, { minWidth: 2 * fontSize }]}
+					style={[styles.percent, { minWidth: 2.5 * fontSize }]}
 				>
 					{t('percent', { percent })}
 				</PresenterText>

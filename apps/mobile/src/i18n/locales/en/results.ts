@@ -1,6 +1,6 @@
 export const results = {
 	number: '{{value, number}}',
-	percent: '{{percent}}%',
+	percent: '{{percent, number}}%',
 	rules: { plurality: 'Most votes', simpleMajority: 'More than half', twoThirds: 'Two thirds' },
 	requirement: {
 		plurality: 'the most votes',
@@ -30,8 +30,8 @@ export const results = {
 		explanation_one: '{{count, number}} voter took part. The poll needed {{quorum, number}}.',
 		explanation_other: '{{count, number}} voters took part. The poll needed {{quorum, number}}.',
 	},
-	barSummary_one: '{{label}}: {{count, number}} vote, {{percent}}%',
-	barSummary_other: '{{label}}: {{count, number}} votes, {{percent}}%',
+	barSummary_one: '{{label}}: {{count, number}} vote, {{percent, number}}%',
+	barSummary_other: '{{label}}: {{count, number}} votes, {{percent, number}}%',
 	writeIns: 'Write-ins',
 	writeInSummary_one: '{{text}}: {{count, number}} vote',
 	writeInSummary_other: '{{text}}: {{count, number}} votes',
@@ -52,8 +52,8 @@ export const results = {
 	},
 	turnout: {
 		label: 'Turnout',
-		share_one: '{{percent}}% of {{count, number}} voter pass',
-		share_other: '{{percent}}% of {{count, number}} voter passes',
+		share_one: '{{percent, number}}% of {{count, number}} voter pass',
+		share_other: '{{percent, number}}% of {{count, number}} voter passes',
 		exceeded_one: '{{count, number}} more voter than there were passes when the poll opened.',
 		exceeded_other: '{{count, number}} more voters than there were passes when the poll opened.',
 	},

@@ -3,7 +3,7 @@ import type { results as english } from '../en/results';
 
 export const results: Translation<typeof english> = {
 	number: '{{value, number}}',
-	percent: '{{percent}}%',
+	percent: '{{percent, number}}%',
 	rules: { plurality: 'Más votos', simpleMajority: 'Más de la mitad', twoThirds: 'Dos tercios' },
 	requirement: {
 		plurality: 'el mayor número de votos',
@@ -35,8 +35,8 @@ export const results: Translation<typeof english> = {
 		explanation_one: 'Participó {{count, number}} votante. El mínimo era {{quorum, number}}.',
 		explanation_other: 'Participaron {{count, number}} votantes. El mínimo era {{quorum, number}}.',
 	},
-	barSummary_one: '{{label}}: {{count, number}} voto, {{percent}}%',
-	barSummary_other: '{{label}}: {{count, number}} votos, {{percent}}%',
+	barSummary_one: '{{label}}: {{count, number}} voto, {{percent, number}}%',
+	barSummary_other: '{{label}}: {{count, number}} votos, {{percent, number}}%',
 	writeIns: 'Respuestas libres',
 	writeInSummary_one: '{{text}}: {{count, number}} voto',
 	writeInSummary_other: '{{text}}: {{count, number}} votos',
@@ -47,20 +47,22 @@ export const results: Translation<typeof english> = {
 	voterCount_one: '{{count, number}} votante',
 	voterCount_other: '{{count, number}} votantes',
 	abstained: 'Abstenciones',
-	lateVotes: 'Tardíos, no contados',
+	lateVotes: 'Votos tardíos, no contados',
 	quorum: {
 		label: 'Cuórum de {{quorum, number}}',
-		met: 'Hay cuórum ({{quorum, number}})',
-		notMet: 'Sin cuórum ({{quorum, number}})',
+		met: 'Hay cuórum (mín. {{quorum, number}})',
+		notMet: 'Sin cuórum (mín. {{quorum, number}})',
 		metValue: 'Sí',
 		notMetValue: 'No',
 	},
 	turnout: {
 		label: 'Participación',
-		share_one: '{{percent}}% de {{count, number}} pase',
-		share_other: '{{percent}}% de {{count, number}} pases',
-		exceeded_one: '{{count, number}} votante más que pases había al abrir la votación.',
-		exceeded_other: '{{count, number}} votantes más que pases había al abrir la votación.',
+		share_one: '{{percent, number}}% de {{count, number}} pase',
+		share_other: '{{percent, number}}% de {{count, number}} pases',
+		exceeded_one:
+			'{{count, number}} votante por encima del número de pases que había al abrir la votación.',
+		exceeded_other:
+			'{{count, number}} votantes por encima del número de pases que había al abrir la votación.',
 	},
 	localCount: 'Cuenta los votos que han llegado a este teléfono.',
 	publishedAt: 'Publicado por un administrador el {{date}}, {{time}}.',
