@@ -10,18 +10,23 @@ import { DELIVERY_STEPS, type DeliveryStep, isDeliveryStep } from './deliverySte
 
 const NODE_SPACING_DP = 14;
 
-const DELIVERY_COLORS: Record<DeliveryState, ColorName> = {
+/** `lateRecast`: the latest vote was late, and an earlier one was counted. */
+type IndicatorState = DeliveryState | 'lateRecast';
+
+const DELIVERY_COLORS: Record<IndicatorState, ColorName> = {
 	queued: 'warning',
 	relayed: 'primary',
 	seen: 'primary',
 	counted: 'tertiary',
 	notCounted: 'error',
+	lateRecast: 'warning',
 	superseded: 'warning',
 	unconfirmed: 'warning',
 };
 
 const OUTCOME_ICONS = {
 	notCounted: 'close-circle-outline',
+	lateRecast: 'history',
 	superseded: 'swap-horizontal-circle-outline',
 	unconfirmed: 'help-circle-outline',
 } as const;
@@ -62,7 +67,7 @@ function StepDots({
 
 interface DeliveryIndicatorProps {
 	/** Undefined if this phone has not voted. */
-	delivery: DeliveryState | undefined;
+	delivery: IndicatorState | undefined;
 	label: string;
 }
 

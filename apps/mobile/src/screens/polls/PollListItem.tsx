@@ -29,8 +29,9 @@ export const PollListItem = memo(function PollListItem({ poll }: { poll: PollVie
 	const needsVote = canVote(poll) && !ownVote;
 	const hintKey = getHintKey(poll);
 	const hint = hintKey && t(`hint.${hintKey}`);
-	const deliveryLabel = ownVote
-		? t(`delivery.${ownVote.delivery}`, { count: ownVote.peerCount })
+	const delivery = ownVote?.countedEarlierChoice ? 'lateRecast' : ownVote?.delivery;
+	const deliveryLabel = delivery
+		? t(`delivery.${delivery}`, { count: ownVote?.peerCount ?? 0 })
 		: t('notVoted');
 
 	return (
@@ -47,7 +48,7 @@ export const PollListItem = memo(function PollListItem({ poll }: { poll: PollVie
 					status={status}
 				/>
 				<View style={layoutStyles.wrappingRow}>
-					<DeliveryIndicator delivery={ownVote?.delivery} label={deliveryLabel} />
+					<DeliveryIndicator delivery={delivery} label={deliveryLabel} />
 					{hint !== undefined && (
 						<Text
 							variant={poll.result ? 'titleSmall' : 'bodyMedium'}

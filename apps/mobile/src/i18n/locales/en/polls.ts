@@ -17,6 +17,7 @@ export const polls = {
 		seen_other: 'Seen by {{count, number}} peers',
 		counted: 'Counted',
 		notCounted: 'Not counted',
+		lateRecast: 'Earlier vote counted',
 		superseded: 'Replaced',
 		unconfirmed: 'Not confirmed',
 	},

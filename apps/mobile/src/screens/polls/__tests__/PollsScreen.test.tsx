@@ -1,4 +1,4 @@
-import { TEST_DRAFT, YES } from '@hallvote/engine/test/TestRoom';
+import { NO, TEST_DRAFT, YES } from '@hallvote/engine/test/TestRoom';
 import { act, screen } from '@testing-library/react-native';
 import { createAdminScenario, createMemberScenario } from '../../../../test/scenarios';
 import * as pollHeading from '../../../components/PollHeading';
@@ -23,6 +23,21 @@ describe('PollsScreen', () => {
 			'Motion 1, Open, Counted',
 			'Motion 3, Closed, Not voted, See result',
 		]);
+	});
+
+	it('says that the earlier vote was counted if a recast was late', async () => {
+		const { room, phone, app } = await createMemberScenario();
+		const pollId = await room.openPoll({ title: 'Motion 1' });
+		await room.castVote(phone, pollId, YES);
+		phone.transport.disconnect(room.admin.transport);
+		await room.closeAndPublish(pollId);
+		await room.castVote(phone, pollId, NO);
+		phone.transport.connect(room.admin.transport);
+
+		await app.launchInGroup();
+		await app.advanceTime(30_000);
+
+		expect(listCardLabels()).toEqual(['Motion 1, Closed, Earlier vote counted, See result']);
 	});
 
 	it('opens a draft in the editor', async () => {
