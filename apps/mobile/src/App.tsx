@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardAvoidingRoot } from './components/KeyboardAvoidingRoot';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ConfirmationProvider } from './providers/ConfirmationProvider';
+import { DeepLinkObserver } from './providers/DeepLinkObserver';
 import { DoubleTapProvider } from './providers/DoubleTapProvider';
 import { EngineLifecycle } from './providers/EngineLifecycle';
 import { EngineProvider } from './providers/EngineProvider';
@@ -24,6 +25,7 @@ export function App({ services }: { services: PlatformServices }): ReactElement 
 								<SnackbarProvider>
 									<EngineProvider>
 										<EngineLifecycle />
+										<DeepLinkObserver />
 										<ErrorBoundary>
 											<ConfirmationProvider>
 												<AppNavigation />

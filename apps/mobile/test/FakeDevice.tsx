@@ -30,6 +30,7 @@ export class FakeDevice {
 	pickedIcon: Uint8Array | undefined;
 	shareResult: 'shared' | 'cancelled' = 'shared';
 	clipboardText = '';
+	launchUrl: string | undefined;
 	languageTags = ['en-GB'];
 	isScanBlocked = false;
 	MapView: PlatformServices['MapView'] = null;
@@ -90,6 +91,7 @@ export class FakeDevice {
 				setKeepAwake: (isEnabled) => void (this.isKeptAwake = isEnabled),
 				vibrate: () => void this.vibrationCount++,
 				observeDeepLinks: (listener) => {
+					if (this.launchUrl) listener(this.launchUrl);
 					this.deepLinkListeners.add(listener);
 					return () => void this.deepLinkListeners.delete(listener);
 				},

@@ -53,7 +53,7 @@ export function selectDrafts(state: RootState, groupId: string): DraftView[] {
 export function selectDraft(
 	state: RootState,
 	groupId: string,
-	draftId: string | undefined,
+	draftId: string,
 ): DraftView | undefined {
 	return selectDrafts(state, groupId).find((draft) => draft.id === draftId);
 }

@@ -2,12 +2,13 @@ import { formatKeyFingerprint, type Invite, parseInviteLink } from '@hallvote/pr
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { Card } from '../../components/Card';
 import { Footnote } from '../../components/Footnote';
 import { createHubResetAction } from '../../navigation/createHubResetAction';
 import { useConfirmation } from '../../providers/ConfirmationProvider';
-import { useServices } from '../../providers/ServicesProvider';
 import { useSnackbar } from '../../providers/SnackbarProvider';
+import { deepLinkHandled } from '../../store/deepLinkSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectGroups } from '../../store/selectors';
 import { GroupSummary } from '../groups/GroupSummary';
@@ -17,11 +18,12 @@ import { useJoinGroup } from './useJoinGroup';
 export function InviteLinkListener(): null {
 	const { t } = useTranslation(['join', 'invite', 'errors']);
 	const navigation = useNavigation();
-	const { device } = useServices();
+	const dispatch = useDispatch();
 	const confirm = useConfirmation();
 	const { showMessage, showError } = useSnackbar();
 	const joinGroup = useJoinGroup();
 	const groups = useAppSelector(selectGroups);
+	const pendingUrl = useAppSelector((state) => state.deepLink.pendingUrl);
 
 	async function confirmInvite(invite: Invite): Promise<boolean> {
 		const { groupId, name, isRelayEnabled, creatorKey, credential } = invite;
@@ -58,7 +60,11 @@ export function InviteLinkListener(): null {
 	}
 
 	const onLinkOpened = useEffectEvent((url: string) => void openLink(url).catch(showError));
-	useEffect(() => device.observeDeepLinks((url) => onLinkOpened(url)), [device]);
+	useEffect(() => {
+		if (pendingUrl === null) return;
+		dispatch(deepLinkHandled());
+		onLinkOpened(pendingUrl);
+	}, [dispatch, pendingUrl]);
 
 	return null;
 }
