@@ -8,7 +8,6 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
-import type { PositionResult } from '../../hooks/useRequestPosition';
 import { useConfirmation } from '../../providers/ConfirmationProvider';
 import { useEngine } from '../../providers/EngineProvider';
 import { useSnackbar } from '../../providers/SnackbarProvider';
@@ -17,6 +16,7 @@ import { GeofenceMap } from './GeofenceMap';
 import { fitViewport } from './gridProjection';
 import { PolygonControls } from './PolygonControls';
 import { RadiusControls } from './RadiusControls';
+import type { PositionResult } from './useOwnPosition';
 
 interface GeofenceEditorProps {
 	group: GroupView;

@@ -7,6 +7,7 @@ import type { MapViewport } from '../../providers/PlatformServices';
 import { borderRadius, spacing, useAppTheme } from '../../theme/theme';
 import { GridMap } from './GridMap';
 import { scaleViewport } from './gridProjection';
+import { MapFrame } from './MapFrame';
 import { useTileMap } from './useTileMap';
 
 const ZOOM_FACTOR = 2;
@@ -45,10 +46,11 @@ export function GeofenceMap({
 	const colorStyle = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
 
 	return (
-		<View style={[styles.frame, colorStyle]}>
-			<View style={StyleSheet.absoluteFill}>
-				{TileMap ? <TileMap {...mapProps} /> : <GridMap {...mapProps} ownPosition={ownPosition} />}
-			</View>
+		<MapFrame
+			map={
+				TileMap ? <TileMap {...mapProps} /> : <GridMap {...mapProps} ownPosition={ownPosition} />
+			}
+		>
 			{!TileMap && (
 				<View style={[styles.control, styles.zoomControl, colorStyle]}>
 					<IconButton
@@ -66,18 +68,11 @@ export function GeofenceMap({
 			<View style={[styles.control, styles.locateControl, colorStyle]}>
 				<IconButton icon="crosshairs-gps" color="primary" label={t('locate')} onPress={onLocate} />
 			</View>
-		</View>
+		</MapFrame>
 	);
 }
 
 const styles = StyleSheet.create({
-	frame: {
-		flexGrow: 1,
-		minHeight: 280,
-		overflow: 'hidden',
-		borderWidth: 1,
-		borderRadius: borderRadius.large,
-	},
 	control: {
 		position: 'absolute',
 		right: spacing.medium,

@@ -3,16 +3,20 @@ import { type ReactElement, useState } from 'react';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectGroup } from '../../store/selectors';
+import { CenterPicker } from './CenterPicker';
 import { GeofenceEditor } from './GeofenceEditor';
 import { fitViewport } from './gridProjection';
 import { LocationRequest } from './LocationRequest';
 import { useOwnPosition } from './useOwnPosition';
+import { useTileMap } from './useTileMap';
 
-/** The editor starts at the saved geofence or, without one, at the admin's position. */
+/** The editor starts at the saved geofence, at the admin's position, or at a point on the map. */
 export function GeofenceScreen({ route }: RootScreenProps<'Geofence'>): ReactElement | null {
 	const group = useAppSelector((state) => selectGroup(state, route.params.groupId));
 	const { result, refreshPosition } = useOwnPosition();
 	const ownPosition = result?.status === 'located' ? result.position : null;
+	const TileMap = useTileMap(group?.isRelayEnabled ?? false);
+	const [isPickingCenter, setIsPickingCenter] = useState(false);
 
 	// Kept once it is known, so that a later failed fix does not discard the drawing.
 	const [initialCenter, setInitialCenter] = useState<Coordinate | null>(null);
@@ -30,6 +34,14 @@ export function GeofenceScreen({ route }: RootScreenProps<'Geofence'>): ReactEle
 			/>
 		);
 	}
+	if (TileMap && isPickingCenter)
+		return <CenterPicker TileMap={TileMap} onPick={setInitialCenter} />;
 	const status = result && result.status !== 'located' ? result.status : 'locating';
-	return <LocationRequest status={status} onRetry={refreshPosition} />;
+	return (
+		<LocationRequest
+			status={status}
+			onRetry={refreshPosition}
+			onChooseOnMap={TileMap ? () => setIsPickingCenter(true) : undefined}
+		/>
+	);
 }

@@ -6,9 +6,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useAppTheme } from '../../theme/theme';
 import type { GridProjection } from './gridProjection';
 
-const STROKE_WIDTH = 2.5;
-const VERTEX_RADIUS = 7;
-const LABEL_WIDTH = 56;
+const STROKE_WIDTH_DP = 2.5;
+const VERTEX_RADIUS_DP = 7;
+const LABEL_WIDTH_DP = 56;
 
 interface GeofenceShapeProps {
 	geofence: Geofence;
@@ -29,7 +29,7 @@ export function GeofenceShape({
 	if (geofence.type === 'polygon') {
 		const points = geofence.points.map(projection.toPoint);
 		return (
-			<G stroke={strokeColor} strokeWidth={STROKE_WIDTH} strokeLinejoin="round">
+			<G stroke={strokeColor} strokeWidth={STROKE_WIDTH_DP} strokeLinejoin="round">
 				{points.length > 1 && (
 					<Polygon points={points.map(({ x, y }) => `${x},${y}`).join(' ')} fill={fillColor} />
 				)}
@@ -38,7 +38,7 @@ export function GeofenceShape({
 						key={index}
 						cx={x}
 						cy={y}
-						r={VERTEX_RADIUS}
+						r={VERTEX_RADIUS_DP}
 						fill={index === points.length - 1 ? strokeColor : colors.surface}
 					/>
 				))}
@@ -51,14 +51,14 @@ export function GeofenceShape({
 	const { fontFamily, fontWeight, fontSize } = fonts.labelMedium;
 	return (
 		<G transform={`translate(${x} ${y})`}>
-			<Circle r={radius} fill={fillColor} stroke={strokeColor} strokeWidth={STROKE_WIDTH} />
+			<Circle r={radius} fill={fillColor} stroke={strokeColor} strokeWidth={STROKE_WIDTH_DP} />
 			<Line x2={radius} stroke={strokeColor} strokeWidth={2} strokeDasharray="4 4" />
-			{radius > LABEL_WIDTH && (
+			{radius > LABEL_WIDTH_DP && (
 				<G transform={`translate(${radius / 2} 22)`}>
 					<Rect
-						x={-LABEL_WIDTH / 2}
+						x={-LABEL_WIDTH_DP / 2}
 						y={-12}
-						width={LABEL_WIDTH}
+						width={LABEL_WIDTH_DP}
 						height={24}
 						rx={12}
 						fill={strokeColor}

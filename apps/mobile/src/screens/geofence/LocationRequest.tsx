@@ -5,13 +5,15 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { LocationNeededIllustration } from '../../components/illustrations/LocationNeededIllustration';
 import { Screen } from '../../components/Screen';
-import type { PositionResult } from '../../hooks/useRequestPosition';
 import { useServices } from '../../providers/ServicesProvider';
 import { useAppTheme } from '../../theme/theme';
+import type { PositionResult } from './useOwnPosition';
 
 interface LocationRequestProps {
 	status: Exclude<PositionResult['status'], 'located'> | 'locating';
 	onRetry(): Promise<unknown>;
+	/** Undefined if there are no map tiles. */
+	onChooseOnMap: (() => void) | undefined;
 }
 
 const SETTINGS_PAGES: Partial<Record<LocationRequestProps['status'], 'app' | 'location'>> = {
@@ -20,7 +22,11 @@ const SETTINGS_PAGES: Partial<Record<LocationRequestProps['status'], 'app' | 'lo
 	servicesDisabled: 'location',
 };
 
-export function LocationRequest({ status, onRetry }: LocationRequestProps): ReactElement {
+export function LocationRequest({
+	status,
+	onRetry,
+	onChooseOnMap,
+}: LocationRequestProps): ReactElement {
 	const { t } = useTranslation(['geofence', 'common']);
 	const { colors } = useAppTheme();
 	const { permissions } = useServices();
@@ -52,6 +58,14 @@ export function LocationRequest({ status, onRetry }: LocationRequestProps): Reac
 			>
 				{status === 'locating' && <ActivityIndicator aria-hidden color={colors.primary} />}
 			</EmptyState>
+			{onChooseOnMap && (
+				<Button
+					variant="outlined"
+					icon="map-outline"
+					label={t('picker.start')}
+					onPress={onChooseOnMap}
+				/>
+			)}
 		</Screen>
 	);
 }

@@ -33,6 +33,11 @@ export const geofence = {
 		confirm: 'Clear area',
 		cleared: 'Voting area cleared',
 	},
+	picker: {
+		start: 'Choose on the map',
+		title: 'Zoom in and tap your venue',
+		message: 'You set the size and shape next.',
+	},
 	allowLocation: 'Allow location',
 	location: {
 		locating: { title: 'Finding your location', message: 'The area starts where you are.' },

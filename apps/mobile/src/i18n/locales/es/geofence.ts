@@ -7,7 +7,7 @@ export const geofence: Translation<typeof english> = {
 	circle: { label: 'Círculo', hint: 'Toca el mapa para mover el círculo.' },
 	radius: {
 		label: 'Radio',
-		range: '{{minimum}} a {{maximum}}',
+		range: 'De {{minimum}} a {{maximum}}',
 		decrease: 'Reducir el radio',
 		increase: 'Ampliar el radio',
 	},
@@ -36,9 +36,14 @@ export const geofence: Translation<typeof english> = {
 		confirm: 'Quitar zona',
 		cleared: 'Se ha quitado la zona de votación',
 	},
+	picker: {
+		start: 'Elegir en el mapa',
+		title: 'Amplía el mapa y toca el lugar',
+		message: 'Después podrás ajustar el tamaño y la forma.',
+	},
 	allowLocation: 'Permitir la ubicación',
 	location: {
-		locating: { title: 'Buscando tu ubicación', message: 'La zona empieza donde estás.' },
+		locating: { title: 'Buscando tu ubicación', message: 'La zona se dibuja a tu alrededor.' },
 		permissionDenied: {
 			title: 'Empieza donde estás',
 			message:

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchInAdminTool } from '../../../../test/adminScenarios';
 import { createAdminScenario } from '../../../../test/scenarios';
 
@@ -88,7 +88,38 @@ describe('the geofence editor', () => {
 	});
 });
 
+function installMapView({ app, phone }, isOnline = true) {
+	function observeConnectivity(listener) {
+		listener(isOnline);
+		return () => undefined;
+	}
+	phone.relayNetwork = { ...phone.relayNetwork, observeConnectivity };
+	app.device.MapView = jest.fn(() => null);
+}
+
 describe('map tiles', () => {
+	it('let a first geofence be placed without a fix', async () => {
+		const { app, phone, room } = await createAdminScenario(true);
+		installMapView({ app, phone });
+		await launchInAdminTool(app, 'Voting area');
+
+		await app.press('Choose on the map');
+		const [mapProps] = app.device.MapView.mock.lastCall;
+		act(() => mapProps.onCoordinatePressed(HALL));
+		await app.press('Save area');
+
+		expect(getGeofence(room)).toMatchObject({ center: HALL });
+	});
+
+	it('are not offered in place of a fix with the relay off', async () => {
+		const { app, phone } = await createAdminScenario(false);
+		installMapView({ app, phone });
+
+		await launchInAdminTool(app, 'Voting area');
+
+		expect(screen.queryByRole('button', { name: 'Choose on the map' })).toBeNull();
+	});
+
 	it.each([
 		{ isRelayEnabled: true, isOnline: true, isExpected: true },
 		{ isRelayEnabled: true, isOnline: false, isExpected: false },
@@ -97,9 +128,7 @@ describe('map tiles', () => {
 		'need both the relay ($isRelayEnabled) and a network ($isOnline)',
 		async ({ isRelayEnabled, isOnline, isExpected }) => {
 			const { app, phone } = await createLocatedScenario(isRelayEnabled);
-			const observeConnectivity = (listener) => listener(isOnline);
-			phone.relayNetwork = { ...phone.relayNetwork, observeConnectivity };
-			app.device.MapView = jest.fn(() => null);
+			installMapView({ app, phone }, isOnline);
 
 			await launchInAdminTool(app, 'Voting area');
 
