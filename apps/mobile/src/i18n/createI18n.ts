@@ -24,6 +24,15 @@ function isLanguageCode(text: string | undefined): text is LanguageCode {
 	return LANGUAGES.some(({ code }) => code === text);
 }
 
+/** The built-in formatter caches an `Intl.NumberFormat` per value, without a limit. */
+function createNumberFormatter(): (value: number, language?: string) => string {
+	const formatsByLanguage: Record<string, Intl.NumberFormat> = {};
+	return (value, language = DEFAULT_LANGUAGE) => {
+		formatsByLanguage[language] ??= new Intl.NumberFormat(language);
+		return formatsByLanguage[language].format(value);
+	};
+}
+
 /** Starts in the first supported language of `languageTags`, which are BCP 47 tags. */
 export function createI18n(languageTags: readonly string[]): i18n {
 	const instance = createInstance();
@@ -36,5 +45,6 @@ export function createI18n(languageTags: readonly string[]): i18n {
 		// React Native renders text, not HTML.
 		interpolation: { escapeValue: false },
 	});
+	instance.services.formatter?.add('number', createNumberFormatter());
 	return instance;
 }
