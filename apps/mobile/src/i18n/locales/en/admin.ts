@@ -40,7 +40,7 @@ export const admin = {
 		shortLabel: 'Close',
 		question: 'Close this poll?',
 		message:
-			'Voting on “{{title}}” ends for good. Votes that are already on their way will still be counted.',
+			'Voting on “{{title}}” ends for good. Votes already on their way count if they arrive before you publish the result.',
 	},
 	publish: {
 		label: 'Publish result',

@@ -10,7 +10,7 @@ export const about: Translation<typeof english> = {
 		deliver:
 			'Los teléfonos cercanos lo llevan hasta los administradores. Con el repetidor, también viaja por internet.',
 		publish:
-			'Un administrador cierra la votación y publica el resultado. Tu teléfono te dice si tu voto se contó.',
+			'Un administrador cierra la votación y publica el resultado. Tu teléfono te dice si tu voto se ha contado.',
 	},
 	observersHeading: 'Quién puede ver qué',
 	observers: {
@@ -20,9 +20,9 @@ export const about: Translation<typeof english> = {
 				'Ven las votaciones, los resultados publicados y el chat. Sus teléfonos transportan votos ajenos, así que un miembro con una app modificada puede leer los votos y el recuento en curso, aunque sin nombres.',
 		},
 		admins: {
-			title: 'Admins',
+			title: 'Administradores',
 			message:
-				'Ven el recuento en directo y pueden exportar todos los votos. Cada voto lleva un código de votante en vez de un nombre, y ese código se repite de una votación a otra.',
+				'Ven el recuento en tiempo real y pueden exportar todos los votos. Cada voto lleva un código de votante en vez de un nombre, y ese código se repite de una votación a otra.',
 		},
 		relay: {
 			title: 'El repetidor',
@@ -43,7 +43,7 @@ export const about: Translation<typeof english> = {
 				'Un miembro cerca de ti con una app modificada podría vincular un voto a tu teléfono. La hora o una respuesta libre reveladora también podrían delatarte, junto con tus demás votos en el grupo.',
 		},
 		eligibility: {
-			title: 'Un voto por persona exige pases',
+			title: 'Una persona, un voto: solo con pases',
 			message:
 				'Sin pases de votante, cualquiera con la invitación puede votar, y repetir desde otro teléfono. Con ellos, confías en el administrador que los imprime.',
 		},

@@ -45,7 +45,8 @@ export const admin: Translation<typeof english> = {
 		label: 'Cerrar votación',
 		shortLabel: 'Cerrar',
 		question: '¿Cerrar esta votación?',
-		message: 'Ya no se podrá votar en «{{title}}». Los votos que estén en camino sí se contarán.',
+		message:
+			'Ya no se podrá votar en «{{title}}». Los votos que estén en camino contarán si llegan antes de que publiques el resultado.',
 	},
 	publish: {
 		label: 'Publicar resultado',

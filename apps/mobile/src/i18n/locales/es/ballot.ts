@@ -10,13 +10,13 @@ export const ballot: Translation<typeof english> = {
 		twoThirds: 'Elige una opción. Hacen falta dos tercios.',
 	},
 	options: 'Opciones',
-	abstain: 'Abstenerse',
+	abstain: 'Abstención',
 	writeIn: {
 		option: 'Escribir otra respuesta',
 		label: 'Tu respuesta',
 		empty: 'Escribe tu respuesta o elige una opción.',
 	},
-	privacy: 'Tu nombre nunca acompaña a tu voto.',
+	privacy: 'Tu voto nunca lleva tu nombre.',
 	canChange: 'Puedes cambiar tu voto hasta que se cierre.',
 	latestCounts: 'Solo cuenta tu último voto.',
 	submit: 'Enviar voto',
@@ -38,13 +38,13 @@ export const ballot: Translation<typeof english> = {
 	},
 	outcome: {
 		notVoted: 'No participaste en esta votación.',
-		counted: 'Tu voto se contó',
+		counted: 'Tu voto se ha contado',
 		chose: 'Elegiste «{{choice}}».',
 		abstained: 'Te abstuviste.',
-		late: { title: 'Tu voto no se contó', message: 'Llegó demasiado tarde a esta votación.' },
+		late: { title: 'Tu voto no se ha contado', message: 'Llegó fuera de plazo.' },
 		lateRecast: {
 			title: 'Tu cambio llegó tarde',
-			message: 'Se contó tu voto anterior, «{{choice}}».',
+			message: 'Se ha contado tu voto anterior, «{{choice}}».',
 		},
 		superseded: {
 			title: 'Un voto posterior sustituyó a este',
@@ -53,7 +53,7 @@ export const ballot: Translation<typeof english> = {
 		},
 		unconfirmed: {
 			title: 'Tu voto no está confirmado',
-			message: 'Deja la app abierta. Sigue preguntando al administrador si tu voto se contó.',
+			message: 'Deja la app abierta. Sigue preguntando al administrador si tu voto se ha contado.',
 		},
 	},
 	closed: {
@@ -91,7 +91,7 @@ export const ballot: Translation<typeof english> = {
 		},
 		blocked: {
 			title: 'Se necesita tu ubicación',
-			message: 'Permite la ubicación a Hallvote en Ajustes y vuelve aquí.',
+			message: 'Permite el acceso a tu ubicación en Ajustes y vuelve aquí.',
 		},
 		unavailable: {
 			title: 'Se necesita tu ubicación',

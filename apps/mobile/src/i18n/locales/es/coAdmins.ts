@@ -23,7 +23,7 @@ export const coAdmins: Translation<typeof english> = {
 	},
 	confirmation: {
 		question: '¿Añadir como coadmin?',
-		message: 'Podrá hacer lo mismo que tú, y no se le podrá quitar.',
+		message: 'Podrá hacer lo mismo que tú y no podrás retirarle el permiso.',
 		compareFingerprint: 'Comprueba que su pantalla muestra esta clave.',
 		confirm: 'Añadir coadmin',
 		added: 'Coadmin añadido',

@@ -41,7 +41,7 @@ export const common: Translation<typeof english> = {
 		turnTorchOff: 'Apagar la linterna',
 		permissionTitle: 'Se necesita la cámara',
 		denied: 'Hallvote solo usa la cámara para leer códigos. No guarda ninguna imagen.',
-		blocked: 'Permite la cámara en Ajustes. Hallvote solo la usa para leer códigos.',
+		blocked: 'Permite el acceso a la cámara en Ajustes. Hallvote solo la usa para leer códigos.',
 		unavailable:
 			'Este teléfono no tiene una cámara que Hallvote pueda usar. Copia el enlace y pégalo aquí.',
 		allowCamera: 'Permitir la cámara',

@@ -2,11 +2,11 @@ import type { Translation } from '../../Translation';
 import type { groups as english } from '../en/groups';
 
 export const groups: Translation<typeof english> = {
-	tagline: 'Cada asiento tiene voz',
+	tagline: 'Todos con voz y voto',
 	heading: 'Tus grupos',
 	scan: 'Escanear y unirse',
 	empty: {
-		title: 'Votar juntos,\nincluso sin cobertura',
+		title: 'Vota en grupo,\nincluso sin cobertura',
 		message: 'Los votos cruzan la sala de teléfono en teléfono. No hace falta una cuenta.',
 	},
 	role: { admin: 'Admin', member: 'Miembro' },

@@ -12,7 +12,7 @@ export const hub: Translation<typeof english> = {
 	},
 	bluetooth: {
 		off: { title: 'Bluetooth desactivado', message: 'Actívalo para enviar votos.' },
-		unauthorized: { title: 'Bluetooth sin permiso', message: 'Permítelo para enviar votos.' },
+		unauthorized: { title: 'Bluetooth sin permiso', message: 'Da permiso para enviar votos.' },
 		unsupported: {
 			title: 'Bluetooth no disponible',
 			message: 'Este teléfono solo puede participar mediante el repetidor.',
@@ -66,8 +66,8 @@ export const hub: Translation<typeof english> = {
 				'Tus borradores también se borran. Exporta antes los resultados que hayas publicado.',
 		},
 		credential: {
-			title: 'Se quita tu pase de votante',
-			message: 'Conserva el papel si quieres volver a votar.',
+			title: 'Tu pase de votante se borrará',
+			message: 'Conserva el pase impreso si quieres volver a votar.',
 		},
 	},
 };

@@ -17,12 +17,12 @@ export const join: Translation<typeof english> = {
 		invalidHint: 'Pide tu pase a un administrador.',
 	},
 	alreadyJoined: 'Ya estás en este grupo.',
-	credentialAdded: 'Pase de votante añadido. No enseñes el papel a nadie.',
+	credentialAdded: 'Pase de votante añadido. No se lo enseñes a nadie.',
 	credentialAlreadyAdded: 'Este pase de votante ya está en este teléfono.',
 	replace: {
 		title: '¿Sustituir tu pase de votante?',
 		message:
-			'Este teléfono ya tiene otro pase de este grupo. Los votos emitidos con él siguen contando, y necesitarías su papel para cambiarlos.',
+			'Este teléfono ya tiene otro pase de este grupo. Los votos emitidos con él siguen contando, y para cambiarlos tendrías que volver a escanearlo.',
 		confirm: 'Sustituir el pase',
 		cancel: 'Conservar mi pase',
 	},
@@ -34,7 +34,7 @@ export const join: Translation<typeof english> = {
 		},
 		credential: {
 			title: '¿Usar este pase de votante?',
-			message: 'Permite a este teléfono participar y votar en este grupo.',
+			message: 'Con él podrás participar y votar en este grupo.',
 			confirm: 'Usar el pase',
 		},
 	},

@@ -18,15 +18,15 @@ export const mesh: Translation<typeof english> = {
 	},
 	empty: { title: 'No hay teléfonos cerca', message: 'Tus votos se guardan en este teléfono.' },
 	stall: {
-		title: 'El Bluetooth parece atascado',
-		message: 'Sin encontrar teléfonos en 30 segundos.',
+		title: 'Parece que el Bluetooth no responde',
+		message: 'Lleva 30 segundos sin encontrar teléfonos.',
 		restartApp: 'Reinicia primero la app.',
 		restartPhone: '¿Sigue igual? Reinicia el teléfono.',
 	},
 	bluetooth: {
 		label: 'Bluetooth',
 		on: 'Activado',
-		stalled: 'Atascado',
+		stalled: 'No responde',
 		off: 'Desactivado',
 		unauthorized: 'Sin permiso',
 		unsupported: 'No disponible',
