@@ -16,7 +16,6 @@ interface SwitchRowProps {
 	description?: string;
 	value: boolean;
 	onValueChange(value: boolean): void;
-	isDisabled?: boolean;
 }
 
 /** The whole row is one switch. */
@@ -26,7 +25,6 @@ export function SwitchRow({
 	description,
 	value,
 	onValueChange,
-	isDisabled = false,
 }: SwitchRowProps): ReactElement {
 	const { colors } = useAppTheme();
 	const translateX = useAnimatedTransition(
@@ -41,17 +39,14 @@ export function SwitchRow({
 			aria-label={label}
 			aria-checked={value}
 			accessibilityHint={description}
-			disabled={isDisabled}
 			onPress={() => onValueChange(!value)}
 			style={[layoutStyles.row, styles.row]}
 		>
 			<View style={layoutStyles.fill}>
-				<Text variant={labelVariant} color={isDisabled ? 'onSurfaceVariant' : 'onSurface'}>
-					{label}
-				</Text>
+				<Text variant={labelVariant}>{label}</Text>
 				{description !== undefined && <Text color="onSurfaceVariant">{description}</Text>}
 			</View>
-			<View style={[styles.track, { backgroundColor: trackColor }, isDisabled && styles.disabled]}>
+			<View style={[styles.track, { backgroundColor: trackColor }]}>
 				<Animated.View
 					style={[
 						getCircleStyle(THUMB_SIZE_DP),
@@ -66,5 +61,4 @@ export function SwitchRow({
 const styles = StyleSheet.create({
 	row: { minHeight: sizes.touchTarget, paddingVertical: spacing.extraSmall },
 	track: { width: TRACK_WIDTH_DP, padding: TRACK_PADDING_DP, borderRadius: borderRadius.full },
-	disabled: { opacity: 0.38 },
 });

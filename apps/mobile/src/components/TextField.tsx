@@ -17,7 +17,7 @@ const FOCUSED_BORDER_WIDTH_DP = 2;
 /** Beyond this length, a counter inside the field moves below the text to give it the full width. */
 const MAX_INLINE_COUNTER_TEXT_LENGTH = 48;
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 	label: string;
 	value: string;
 	/** The label remains the accessible name, and the counter moves inside the field. */
@@ -71,14 +71,8 @@ export function TextField({
 						cursorColor={colors.primary}
 						scrollEnabled={false}
 						{...inputProps}
-						onFocus={(event) => {
-							setIsFocused(true);
-							inputProps.onFocus?.(event);
-						}}
-						onBlur={(event) => {
-							setIsFocused(false);
-							inputProps.onBlur?.(event);
-						}}
+						onFocus={() => setIsFocused(true)}
+						onBlur={() => setIsFocused(false)}
 						style={[
 							styles.input,
 							fonts.bodyLarge,

@@ -21,12 +21,12 @@ export function createSubtask(task: Task, start: number, end: number): Task {
 export function useProgressTask(): ProgressTask {
 	const { clock } = useServices().environment;
 	const [percent, setPercent] = useState<number | null>(null);
-	const isMounted = useRef(false);
+	const isMountedRef = useRef(false);
 
 	useEffect(() => {
-		isMounted.current = true;
+		isMountedRef.current = true;
 		return () => {
-			isMounted.current = false;
+			isMountedRef.current = false;
 		};
 	}, []);
 
@@ -34,7 +34,7 @@ export function useProgressTask(): ProgressTask {
 		const yieldControl = createYieldControl(clock);
 		return {
 			yieldControl: async () => {
-				if (!isMounted.current) throw new Error('Task cancelled: its component was unmounted');
+				if (!isMountedRef.current) throw new Error('Task cancelled: its component was unmounted');
 				await yieldControl();
 			},
 			onProgress: (fraction) => setPercent(Math.floor(100 * fraction)),
@@ -47,9 +47,9 @@ export function useProgressTask(): ProgressTask {
 			setPercent(0);
 			try {
 				const result = await work(createTask());
-				return isMounted.current ? result : undefined;
+				return isMountedRef.current ? result : undefined;
 			} catch (error) {
-				if (isMounted.current) throw error;
+				if (isMountedRef.current) throw error;
 				return undefined;
 			} finally {
 				setPercent(null);

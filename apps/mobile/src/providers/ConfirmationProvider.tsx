@@ -6,7 +6,7 @@ import {
 	useRef,
 	useState,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { type Confirmation, ConfirmDialog } from '../components/ConfirmDialog';
 import { layoutStyles } from '../components/layoutStyles';
 import { useRequiredContext } from '../hooks/useRequiredContext';
@@ -21,7 +21,6 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactElem
 	const resolveRef = useRef<(isConfirmed: boolean) => void>(undefined);
 
 	const confirm = useCallback<Confirm>((nextConfirmation) => {
-		Keyboard.dismiss();
 		resolveRef.current?.(false);
 		setConfirmation(nextConfirmation);
 		return new Promise((resolve) => {

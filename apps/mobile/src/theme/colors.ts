@@ -115,7 +115,7 @@ export const lightAvatarColors: AvatarPalette = [
 ];
 
 export const darkAvatarColors: AvatarPalette = [
-	{ background: '#143A66', foreground: '#8FC1FF' },
+	{ background: '#0C274D', foreground: '#8FC1FF' },
 	{ background: '#123D31', foreground: '#7DE0B8' },
 	{ background: '#42320A', foreground: '#F2C14E' },
 	{ background: '#32275C', foreground: '#C4B1FF' },

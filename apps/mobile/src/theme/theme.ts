@@ -25,7 +25,7 @@ export const spacing = {
 	extraExtraLarge: 32,
 } as const;
 
-export const borderRadius = { small: 8, medium: 12, large: 16, extraLarge: 24, full: 999 } as const;
+export const borderRadius = { medium: 12, large: 16, extraLarge: 24, full: 999 } as const;
 
 /** In dp. Heights are minimums, because rows grow with the text size. */
 export const sizes = {

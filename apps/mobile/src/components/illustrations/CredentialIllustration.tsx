@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Circle, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { useAppTheme } from '../../theme/theme';
 import { MeshBackdrop } from './MeshBackdrop';
+import { EXCLAMATION_MARK_PATH, WarningBadge } from './WarningBadge';
 
 const TICKET_PATH =
 	'M86 60h108q14 0 14 14v16a10 10 0 0 0 0 20v16q0 14-14 14H86q-14 0-14-14v-16a10 10 0 0 0 0-20V74q0-14 14-14Z';
@@ -15,8 +16,8 @@ export function CredentialIllustration(): ReactElement {
 			<Path d="M158 70v60" stroke={colors.primaryMuted} strokeWidth={2} strokeDasharray="4 7" />
 			<Path d="M98 84h40" stroke={colors.primary} strokeWidth={8} />
 			<Path d="M97 103h46M97 118h28" stroke={colors.primaryMuted} strokeWidth={6} />
-			<Circle cx={178} cy={100} r={11} fill={colors.accent} />
-			<Path d="M173 100l3.5 3.5l6.5-7" stroke={colors.onAccent} strokeWidth={2.2} />
+			<Path d="M169 89h8v8h-8ZM182 89h8v8h-8ZM169 102h8v8h-8Z" fill={colors.primary} />
+			<WarningBadge x={198} y={138} symbolPath={EXCLAMATION_MARK_PATH} />
 		</MeshBackdrop>
 	);
 }

@@ -3,9 +3,7 @@ import { Path } from 'react-native-svg';
 import { useAppTheme } from '../../theme/theme';
 import { MeshBackdrop } from './MeshBackdrop';
 import { PhoneShape } from './PhoneShape';
-import { WarningBadge } from './WarningBadge';
-
-const EXCLAMATION_MARK_PATH = 'M0-8V2M0 7.5V8';
+import { EXCLAMATION_MARK_PATH, WarningBadge } from './WarningBadge';
 
 export function FailureIllustration(): ReactElement {
 	const { colors } = useAppTheme();

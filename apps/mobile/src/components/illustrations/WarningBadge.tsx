@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { useAppTheme } from '../../theme/theme';
 
+export const EXCLAMATION_MARK_PATH = 'M0-8V2M0 7.5V8';
+
 interface WarningBadgeProps {
 	x: number;
 	y: number;

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { layoutStyles } from '../../components/layoutStyles';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -38,7 +39,7 @@ export function AdminTools({ groupId }: { groupId: string }): ReactElement {
 					style={[styles.tile, isLargeText && styles.fullWidthTile, colorStyle]}
 				>
 					<Icon name={icon} color="primary" />
-					<Text variant="labelMedium" align="center" style={styles.label}>
+					<Text variant="labelMedium" align="center" style={layoutStyles.shrink}>
 						{t(`tools.${name}`)}
 					</Text>
 				</Touchable>
@@ -68,5 +69,4 @@ const styles = StyleSheet.create({
 		gap: spacing.medium,
 		paddingHorizontal: spacing.large,
 	},
-	label: { flexShrink: 1 },
 });

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
-import { layoutStyles } from '../../components/layoutStyles';
+import { getCircleStyle, layoutStyles } from '../../components/layoutStyles';
 import { Text } from '../../components/Text';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
-import { borderRadius, useAppTheme } from '../../theme/theme';
+import { useAppTheme } from '../../theme/theme';
 
-const CLOCK_INTERVAL_MS = 30_000;
-const AVATAR_SIZE = 44;
+const TIME_REFRESH_INTERVAL_MS = 30_000;
+const AVATAR_SIZE_DP = 44;
 
 interface AdminRowProps {
 	admin: AdminView;
@@ -24,12 +24,12 @@ export function AdminRow({ admin, index }: AdminRowProps): ReactElement {
 	const { t } = useTranslation(['coAdmins', 'common']);
 	const { colors } = useAppTheme();
 	const { formatDate, formatRelativeTime } = useFormatters();
-	const now = useCurrentTime(CLOCK_INTERVAL_MS);
+	const nowMs = useCurrentTime(TIME_REFRESH_INTERVAL_MS);
 	const backgroundColor = isCreator ? colors.primary : colors.primaryContainer;
 
 	return (
 		<View accessible style={[layoutStyles.row, styles.row]}>
-			<View style={[styles.avatar, { backgroundColor }]}>
+			<View style={[getCircleStyle(AVATAR_SIZE_DP), { backgroundColor }]}>
 				<Icon
 					name={isCreator ? 'shield-star' : 'shield-account-outline'}
 					color={isCreator ? 'onPrimary' : 'primary'}
@@ -45,7 +45,7 @@ export function AdminRow({ admin, index }: AdminRowProps): ReactElement {
 				<Text color="onSurfaceVariant">
 					{isCreator
 						? t('since', { date: formatDate(addedAt) })
-						: t('added', { relativeTime: formatRelativeTime(addedAt, now) })}
+						: t('added', { relativeTime: formatRelativeTime(addedAt, nowMs) })}
 				</Text>
 				<Text variant="bodySmall" color="onSurfaceVariant" isTabular selectable>
 					{fingerprint}
@@ -57,11 +57,4 @@ export function AdminRow({ admin, index }: AdminRowProps): ReactElement {
 
 const styles = StyleSheet.create({
 	row: { paddingVertical: 10 },
-	avatar: {
-		width: AVATAR_SIZE,
-		height: AVATAR_SIZE,
-		alignItems: 'center',
-		justifyContent: 'center',
-		borderRadius: borderRadius.full,
-	},
 });

@@ -61,7 +61,7 @@ export function CoAdminsScreen({ navigation, route }: RootScreenProps<'CoAdmins'
 }
 
 const styles = StyleSheet.create({
-	admins: { gap: 0, marginTop: spacing.extraSmall, paddingVertical: 0 },
+	admins: { marginTop: spacing.extraSmall, paddingVertical: 0 },
 	heading: { marginTop: spacing.small },
 	steps: { gap: spacing.large },
 });

@@ -1,4 +1,3 @@
-import { EngineError } from '@hallvote/engine';
 import { MAX_CREDENTIAL_BATCH_SIZE } from '@hallvote/protocol';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { ProgressIndicator } from '../../components/ProgressIndicator';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
+import { getErrorKey } from '../../i18n/getErrorKey';
 import { parseWholeNumber } from '../../i18n/parseWholeNumber';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
@@ -28,7 +28,7 @@ export function CredentialsScreen({
 	const group = useAppSelector((state) => selectGroup(state, groupId));
 	const issuer = useCredentialIssuer(groupId, group?.name ?? '');
 	const { issuance, percent } = issuer;
-	const countInput = useRef<TextInput>(null);
+	const countInputRef = useRef<TextInput>(null);
 	const [countText, setCountText] = useState('');
 	const [hasCountError, setHasCountError] = useState(false);
 
@@ -43,9 +43,9 @@ export function CredentialsScreen({
 			await issuer.createBatch(parseWholeNumber(countText));
 			setCountText('');
 		} catch (error) {
-			if (!(error instanceof EngineError && error.code === 'credentialCountInvalid')) throw error;
+			if (getErrorKey(error) !== 'credentialCountInvalid') throw error;
 			setHasCountError(true);
-			countInput.current?.focus();
+			countInputRef.current?.focus();
 		}
 	}
 
@@ -74,7 +74,7 @@ export function CredentialsScreen({
 				/>
 			) : (
 				<TextField
-					ref={countInput}
+					ref={countInputRef}
 					label={t(group.credentials ? 'additionalCount' : 'count')}
 					placeholder={t('countPlaceholder', { limit: MAX_CREDENTIAL_BATCH_SIZE })}
 					error={hasCountError ? t('countError', { limit: MAX_CREDENTIAL_BATCH_SIZE }) : undefined}

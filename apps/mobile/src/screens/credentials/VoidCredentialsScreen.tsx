@@ -10,15 +10,15 @@ export function VoidCredentialsScreen({ route }: RootScreenProps<'VoidCredential
 	const { t } = useTranslation('credentials');
 	const engine = useEngine();
 	const { device } = useServices();
-	const voidedCount = useRef(0);
+	const voidedCountRef = useRef(0);
 
 	async function voidCredential(link: string): Promise<ScanFeedback> {
 		await engine.voidCredential(route.params.groupId, link);
 		device.vibrate();
-		voidedCount.current += 1;
+		voidedCountRef.current += 1;
 		return {
 			tone: 'success',
-			title: t('void.success', { count: voidedCount.current }),
+			title: t('void.success', { count: voidedCountRef.current }),
 			message: t('void.effect'),
 		};
 	}

@@ -12,7 +12,7 @@ import { PreviewHeader } from './PreviewHeader';
 import { PreviewRow } from './PreviewRow';
 
 /** Below this window width, the five columns would leave a title a few letters per line. */
-const MIN_WIDTH_FOR_ALL_COLUMNS = 360;
+const MIN_ALL_COLUMNS_WIDTH_DP = 360;
 
 interface ImportPreviewProps {
 	fileName: string;
@@ -29,7 +29,7 @@ export function ImportPreview({
 }: ImportPreviewProps): ReactElement {
 	const { t } = useTranslation('importPolls');
 	const { width } = useWindowDimensions();
-	const hasAllColumns = !useIsLargeText() && width >= MIN_WIDTH_FOR_ALL_COLUMNS;
+	const hasAllColumns = !useIsLargeText() && width >= MIN_ALL_COLUMNS_WIDTH_DP;
 	const skippedRowCount = rows.length - validRowCount;
 
 	return (

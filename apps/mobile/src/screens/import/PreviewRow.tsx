@@ -39,6 +39,7 @@ export const PreviewRow = memo(function PreviewRow({
 	const isValid = errors.length === 0;
 	const color = isValid ? 'onSurface' : 'error';
 	const secondaryColor = isValid ? 'onSurfaceVariant' : 'error';
+	const rejectedStyle = { backgroundColor: colors.errorContainer, borderTopColor: colors.surface };
 
 	function describeError(error: ImportRowError): string {
 		const option = 'optionIndex' in error ? optionLabels[error.optionIndex] : undefined;
@@ -71,7 +72,7 @@ export const PreviewRow = memo(function PreviewRow({
 			accessible
 			role="group"
 			aria-label={summary.filter(Boolean).join(', ')}
-			style={[styles.segment, !isValid && { backgroundColor: colors.errorContainer }]}
+			style={[styles.segment, !isValid && rejectedStyle]}
 		>
 			<View style={tableStyles.row}>
 				<Text color={secondaryColor} isTabular style={tableStyles.numberColumn}>

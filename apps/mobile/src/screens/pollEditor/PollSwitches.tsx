@@ -53,5 +53,5 @@ export function PollSwitches({ groupId, form }: PollSwitchesProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-	card: { gap: 0, paddingVertical: 0 },
+	card: { paddingVertical: 0 },
 });

@@ -28,12 +28,12 @@ export function usePollForm(initialDraft: DraftContent): PollForm {
 	const initialValues = toFormValues(initialDraft);
 	const [values, setValues] = useState(initialValues);
 	const [isValidated, setIsValidated] = useState(false);
-	const inputs = useRef(new Map<FieldName, TextInput | null>());
+	const inputsRef = useRef(new Map<FieldName, TextInput | null>());
 	const content = toDraftContent(values);
 	const errors = findPollContentErrors(content);
 
 	function focusField(name: FieldName): void {
-		inputs.current.get(name)?.focus();
+		inputsRef.current.get(name)?.focus();
 	}
 
 	return {
@@ -44,7 +44,7 @@ export function usePollForm(initialDraft: DraftContent): PollForm {
 			const error = errors.find((candidate) => getErrorField(candidate, values) === name);
 			return {
 				ref: (input) => {
-					inputs.current.set(name, input);
+					inputsRef.current.set(name, input);
 				},
 				error: isValidated && error ? t(`errors.${error.code}`, CONTENT_LIMITS) : undefined,
 			};

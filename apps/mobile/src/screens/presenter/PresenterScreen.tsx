@@ -17,8 +17,8 @@ import { ScaleToFit } from './ScaleToFit';
 import { TurnoutPanel } from './TurnoutPanel';
 
 const MARGIN_TO_WIDTH_RATIO = 0.057;
-const PANEL_WIDTH = 356;
-const PANEL_GAP = 36;
+const PANEL_WIDTH_DP = 356;
+const PANEL_GAP_DP = 36;
 
 /** Of the running tally, this screen selects only the voter count, so it cannot show the rest. */
 export function PresenterScreen({ route }: RootScreenProps<'Presenter'>): ReactElement | null {
@@ -43,8 +43,8 @@ export function PresenterScreen({ route }: RootScreenProps<'Presenter'>): ReactE
 
 	return (
 		<View style={[styles.screen, marginStyle]}>
-			<PresenterHeader poll={poll} hasMotif={width > 2 * PANEL_WIDTH} />
-			<ScaleToFit contentWidth={isLandscape ? 2 * PANEL_WIDTH + PANEL_GAP : PANEL_WIDTH}>
+			<PresenterHeader poll={poll} hasMotif={width > 2 * PANEL_WIDTH_DP} />
+			<ScaleToFit contentWidth={isLandscape ? 2 * PANEL_WIDTH_DP + PANEL_GAP_DP : PANEL_WIDTH_DP}>
 				<View style={[styles.panels, isLandscape && styles.sideBySide]}>
 					<View style={isLandscape && (publishedTally ? styles.narrowPanel : layoutStyles.fill)}>
 						{publishedTally ? (
@@ -68,7 +68,7 @@ export function PresenterScreen({ route }: RootScreenProps<'Presenter'>): ReactE
 
 const styles = StyleSheet.create({
 	screen: { flex: 1, backgroundColor: presenterColors.background },
-	panels: { gap: PANEL_GAP, paddingVertical: spacing.small },
+	panels: { gap: PANEL_GAP_DP, paddingVertical: spacing.small },
 	sideBySide: { flexDirection: 'row', alignItems: 'center' },
 	narrowPanel: { flex: 0.73 },
 });

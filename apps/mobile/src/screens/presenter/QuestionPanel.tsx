@@ -2,8 +2,8 @@ import type { PollView } from '@hallvote/engine';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { layoutStyles } from '../../components/layoutStyles';
-import { borderRadius, presenterColors, spacing } from '../../theme/theme';
+import { getCircleStyle, layoutStyles } from '../../components/layoutStyles';
+import { presenterColors, spacing } from '../../theme/theme';
 import { fitFontSize } from './fitFontSize';
 import { getListDensity, MAX_LABEL_LINE_COUNT } from './listDensity';
 import { PresenterText } from './PresenterText';
@@ -42,10 +42,5 @@ export function QuestionPanel({ poll }: { poll: PollView }): ReactElement {
 
 const styles = StyleSheet.create({
 	options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-	bullet: {
-		width: spacing.small,
-		height: spacing.small,
-		borderRadius: borderRadius.full,
-		backgroundColor: presenterColors.bar,
-	},
+	bullet: { ...getCircleStyle(spacing.small), backgroundColor: presenterColors.bar },
 });

@@ -1,4 +1,4 @@
-const MIN_FONT_SIZE = 14;
+const MIN_FONT_SIZE_DP = 14;
 
 /**
  * Returns `maxSize` for a `text` of up to `maxSizeLength` characters, and for a longer one the size
@@ -6,5 +6,5 @@ const MIN_FONT_SIZE = 14;
  */
 export function fitFontSize(text: string, maxSize: number, maxSizeLength: number): number {
 	const size = Math.floor(maxSize * Math.sqrt(maxSizeLength / text.length));
-	return Math.min(maxSize, Math.max(MIN_FONT_SIZE, size));
+	return Math.min(maxSize, Math.max(MIN_FONT_SIZE_DP, size));
 }

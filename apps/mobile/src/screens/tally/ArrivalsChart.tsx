@@ -9,11 +9,11 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { spacing, useAppTheme } from '../../theme/theme';
 import { createArrivalSeries } from './arrivalSeries';
 
-const CLOCK_INTERVAL_MS = 5_000;
-const MIN_CHART_WIDTH = 112;
-const CHART_HEIGHT = 48;
-const BAR_GAP = 3;
-const BAR_RADIUS = 3;
+const TIME_REFRESH_INTERVAL_MS = 5_000;
+const MIN_CHART_WIDTH_DP = 112;
+const CHART_HEIGHT_DP = 48;
+const BAR_GAP_DP = 3;
+const BAR_RADIUS_DP = 3;
 /** The height of an empty or nearly empty minute, as a share of the highest bar. */
 const MIN_BAR_FRACTION = 0.12;
 
@@ -27,14 +27,14 @@ export function ArrivalsChart({ arrivals, isLive }: ArrivalsChartProps): ReactEl
 	const { t } = useTranslation('tally');
 	const { colors } = useAppTheme();
 	const { formatTime } = useFormatters();
-	const now = useCurrentTime(CLOCK_INTERVAL_MS);
+	const nowMs = useCurrentTime(TIME_REFRESH_INTERVAL_MS);
 	const { fontScale } = useWindowDimensions();
 	const [width, setWidth] = useState(0);
 
-	const lastArrivalTime = arrivals.at(-1)?.minuteStart ?? now;
+	const lastArrivalTime = arrivals.at(-1)?.minuteStart ?? nowMs;
 	const { voterCounts, firstMinuteStart, lastMinuteStart } = createArrivalSeries(
 		arrivals,
-		isLive ? Math.max(now, lastArrivalTime) : lastArrivalTime,
+		isLive ? Math.max(nowMs, lastArrivalTime) : lastArrivalTime,
 	);
 	const maxVoterCount = Math.max(1, ...voterCounts);
 	const bars = voterCounts.map((voterCount, index) => {
@@ -51,7 +51,7 @@ export function ArrivalsChart({ arrivals, isLive }: ArrivalsChartProps): ReactEl
 			accessible
 			role="img"
 			aria-label={t('arrivals.summary', { voterCounts: voterCounts.join(', ') })}
-			style={[styles.container, { flexBasis: MIN_CHART_WIDTH * fontScale }]}
+			style={[styles.container, { flexBasis: MIN_CHART_WIDTH_DP * fontScale }]}
 		>
 			<Text variant="bodySmall" color="onSurfaceVariant" align="right">
 				{t('arrivals.title')}
@@ -62,10 +62,10 @@ export function ArrivalsChart({ arrivals, isLive }: ArrivalsChartProps): ReactEl
 						data={bars}
 						maxValue={1}
 						width={width}
-						height={CHART_HEIGHT}
-						barWidth={(width + BAR_GAP) / bars.length - BAR_GAP}
-						barBorderRadius={BAR_RADIUS}
-						spacing={BAR_GAP}
+						height={CHART_HEIGHT_DP}
+						barWidth={(width + BAR_GAP_DP) / bars.length - BAR_GAP_DP}
+						barBorderRadius={BAR_RADIUS_DP}
+						spacing={BAR_GAP_DP}
 						initialSpacing={0}
 						endSpacing={0}
 						yAxisLabelWidth={0}
@@ -94,5 +94,5 @@ export function ArrivalsChart({ arrivals, isLive }: ArrivalsChartProps): ReactEl
 const styles = StyleSheet.create({
 	container: { flexGrow: 1, paddingTop: spacing.small },
 	times: { flexDirection: 'row', justifyContent: 'space-between' },
-	plot: { height: CHART_HEIGHT, marginTop: 10, marginBottom: 6, pointerEvents: 'none' },
+	plot: { height: CHART_HEIGHT_DP, marginTop: 10, marginBottom: 6, pointerEvents: 'none' },
 });

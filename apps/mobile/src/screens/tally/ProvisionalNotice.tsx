@@ -5,7 +5,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsDisconnected, selectTally } from '../../store/selectors';
 
-const CLOCK_INTERVAL_MS = 1_000;
+const TIME_REFRESH_INTERVAL_MS = 1_000;
 /** Votes count as still arriving until none has been stored for this long. */
 const IDLE_TIMEOUT_SECONDS = 15;
 
@@ -17,7 +17,7 @@ interface ProvisionalNoticeProps {
 /** Tells an admin whether to wait before publishing a closed poll's result. */
 export function ProvisionalNotice({ groupId, pollId }: ProvisionalNoticeProps): ReactElement {
 	const { t } = useTranslation('tally');
-	const now = useCurrentTime(CLOCK_INTERVAL_MS);
+	const nowMs = useCurrentTime(TIME_REFRESH_INTERVAL_MS);
 	const isDisconnected = useAppSelector((state) => selectIsDisconnected(state, groupId));
 	const lastVoteReceivedAt = useAppSelector(
 		(state) => selectTally(state, pollId)?.lastVoteReceivedAt ?? 0,
@@ -27,7 +27,7 @@ export function ProvisionalNotice({ groupId, pollId }: ProvisionalNoticeProps): 
 	if (isDisconnected) {
 		return <Notice tone="warning" title={title} message={t('provisional.disconnected')} />;
 	}
-	if (now - lastVoteReceivedAt < IDLE_TIMEOUT_SECONDS * 1_000) {
+	if (nowMs - lastVoteReceivedAt < IDLE_TIMEOUT_SECONDS * 1_000) {
 		return (
 			<Notice tone="warning" icon="timer-sand" title={title} message={t('provisional.arriving')} />
 		);

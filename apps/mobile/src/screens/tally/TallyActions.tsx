@@ -34,5 +34,5 @@ export function TallyActions({ poll }: { poll: PollView }): ReactElement {
 
 const styles = StyleSheet.create({
 	row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-	button: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+	button: { flexGrow: 1, minWidth: '48%' },
 });

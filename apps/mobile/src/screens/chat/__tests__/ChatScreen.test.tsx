@@ -19,13 +19,20 @@ async function receiveMessage(room, text) {
 }
 
 describe('ChatScreen', () => {
-	it('sends a message and clears the field', async () => {
+	it('sends a message to a neighbour', async () => {
 		const { room, app } = await launchChat();
 
 		await sendMessage(app, 'Hello');
 		await act(() => room.waitForDelivery());
 
 		expect(room.admin.views.chatMessages).toMatchObject([{ text: 'Hello' }]);
+	});
+
+	it('clears the field after sending', async () => {
+		const { app } = await launchChat();
+
+		await sendMessage(app, 'Hello');
+
 		expect(screen.getByLabelText('Message the room')).toHaveDisplayValue('');
 	});
 

@@ -77,6 +77,12 @@ describe('BluetoothPrompts', () => {
 		expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 	});
 
+	it('says that only the relay can be used if Bluetooth is unsupported', async () => {
+		await launchHub('unsupported', 'unavailable');
+
+		expect(screen.getByText('This phone can take part only through the relay.')).toBeOnTheScreen();
+	});
+
 	it('keeps the banner on another tab', async () => {
 		const { app } = await launchHub('off');
 

@@ -35,13 +35,18 @@ describe('InviteScreen', () => {
 		expect(screen.getByText(`Creator’s key ${ownFingerprint}`)).toBeOnTheScreen();
 	});
 
-	it('keeps the display on only until it closes', async () => {
+	it('keeps the display on', async () => {
 		const { app } = await launchFromMenu('Invite people');
-		const wasKeptAwake = app.device.isKeptAwake;
+
+		expect(app.device.isKeptAwake).toBe(true);
+	});
+
+	it('lets the display turn off once it closes', async () => {
+		const { app } = await launchFromMenu('Invite people');
 
 		await app.press('Done');
 
-		expect([wasKeptAwake, app.device.isKeptAwake]).toEqual([true, false]);
+		expect(app.device.isKeptAwake).toBe(false);
 	});
 });
 

@@ -37,6 +37,18 @@ describe('voter credential', () => {
 		expect(screen.getByText('Your voter pass is void')).toBeOnTheScreen();
 	});
 
+	it('says that a credential is too new if its issuer had issued none at opening', async () => {
+		const { room, app } = await launchCredentialScanner();
+		const batch = await act(async () => {
+			const { engine } = await room.addCoAdmin();
+			return engine.createCredentialBatch(room.groupId, 1);
+		});
+
+		await app.scanCode(batch.links[0]);
+
+		expect(screen.getByText('Your pass is newer than this poll')).toBeOnTheScreen();
+	});
+
 	it('rejects a plain invite', async () => {
 		const { room, app } = await launchCredentialScanner();
 

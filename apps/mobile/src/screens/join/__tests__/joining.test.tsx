@@ -79,7 +79,15 @@ describe('scan to join', () => {
 		expect(app.device.openedSettingsPages).toEqual(['app']);
 	});
 
-	it('joins from a pasted message without a camera', async () => {
+	it('offers only pasting on a phone with no camera', async () => {
+		await launchScanner((device) => (device.permissionStatuses.camera = 'unavailable'));
+
+		const labels = screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
+
+		expect(labels).toEqual(['Close', 'Paste invite link']);
+	});
+
+	it('joins from a pasted message after the camera is refused', async () => {
 		const { app, inviteLink } = await launchScanner(refuseCamera);
 		app.device.clipboardText = `See you at seven! ${inviteLink}`;
 

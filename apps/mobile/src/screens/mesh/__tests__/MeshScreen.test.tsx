@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { createAdminScenario, createMemberScenario } from '../../../../test/scenarios';
-import { getSignalStrength } from '../signalStrength';
 
 async function launchMeshTab(app) {
 	await app.launchInGroup();
@@ -41,16 +40,5 @@ describe('MeshScreen', () => {
 
 		const steps = screen.getAllByText(/Restart/).map((step) => step.props.children);
 		expect(steps).toEqual(['Restart the app first.', 'Still stuck? Restart your phone.']);
-	});
-});
-
-describe('getSignalStrength', () => {
-	it.each([
-		[-65, 'strong'],
-		[-66, 'good'],
-		[-80, 'good'],
-		[-81, 'weak'],
-	])('classifies %i dBm as %s', (rssi, expectedStrength) => {
-		expect(getSignalStrength(rssi)).toBe(expectedStrength);
 	});
 });

@@ -1,5 +1,5 @@
 import { NO, YES } from '@hallvote/engine/test/TestRoom';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { deliverVotes, launchInTally } from '../../../../test/adminScenarios';
 import { createAdminScenario } from '../../../../test/scenarios';
 
@@ -34,6 +34,18 @@ describe('Presenter view', () => {
 
 		const newTexts = listVisibleTexts().filter((text) => !openTexts.includes(text));
 		expect(newTexts).toEqual(['Closed', 'Voting has closed. The result is on its way.']);
+	});
+
+	it('shows no banner for a poll that another admin opens', async () => {
+		const { app, room } = await createAdminScenario();
+		const coAdmin = await room.addCoAdmin();
+		await room.openPoll();
+		await launchInTally(app);
+		await app.press('Present');
+
+		await act(() => room.openPoll({ title: 'Buy a van?' }, coAdmin));
+
+		expect(screen.queryByText('Buy a van?')).toBeNull();
 	});
 
 	it('shows the counts once the result is published', async () => {
