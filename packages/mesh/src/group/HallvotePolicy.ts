@@ -98,6 +98,7 @@ export class HallvotePolicy implements ForwardingPolicy {
 		const beacon = await this.receiveUnseenEvent({ type: 'beacon', body });
 		const route = beacon?.type === 'beacon' ? this.routes.applyBeacon(beacon, peerId) : undefined;
 		if (!route) return;
+		this.unroutedVotes.clearVotesSinceBeacon();
 		this.voteRouter.resumeRoute(route);
 		this.adminTunnel.sendDigest(route);
 	}

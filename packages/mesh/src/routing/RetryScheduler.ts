@@ -7,6 +7,8 @@ import type { UpstreamQueue } from './UpstreamQueue';
 
 export const INITIAL_RETRY_DELAY_MS = 10_000;
 const MAX_RETRY_DELAY_MS = 80_000;
+/** A member can keep the admin congested for good by replaying one vote. */
+export const MAX_CONGESTION_DELAY_MS = 300_000;
 const SINGLE_PATH_ATTEMPT_COUNT = 2;
 
 interface Retry {
@@ -53,7 +55,8 @@ export class RetryScheduler {
 		const { clock, random } = this.context;
 		const timeMs = clock.getMonotonicTimeMs();
 		const retry = this.retriesByVoteId.get(vote.id);
-		if (retry && (retry.dueTimeMs > timeMs || this.route.isCongested())) return retry;
+		const congestionDelayMs = this.route.isCongested() ? MAX_CONGESTION_DELAY_MS : 0;
+		if (retry && retry.dueTimeMs + congestionDelayMs > timeMs) return retry;
 
 		const attemptCount = retry?.attemptCount ?? 0;
 		if (attemptCount >= SINGLE_PATH_ATTEMPT_COUNT) this.sendThroughEveryPeer(vote);

@@ -33,6 +33,18 @@ describe('a cluster of 30 phones with one online, and the admin in another clust
 	});
 });
 
+it('counts the votes that a cluster casts just after the admin has left its range', async () => {
+	const phones = await room.addCluster(4, 1);
+	room.admin.transport.connect(phones[0].transport);
+	const pollId = await room.openPoll();
+
+	room.admin.transport.disconnect(phones[0].transport);
+	await castVotes(phones, pollId);
+	await room.clock.advanceTime(60_000);
+
+	expect(phones.map((phone) => getDelivery(phone, pollId))).toEqual(Array(4).fill('counted'));
+});
+
 describe('a cluster of 20 online phones', () => {
 	let phones;
 

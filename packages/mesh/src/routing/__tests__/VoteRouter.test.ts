@@ -2,8 +2,8 @@ import { TestMesh, type TestPhone } from '../../../test/TestMesh';
 import { MAX_GOSSIP_HOP_COUNT } from '../../gossip/Gossip';
 import { BEACON_INTERVAL_MS } from '../BeaconSender';
 import { RECEIPT_BATCH_DELAY_MS, RECEIPT_BATCH_VOTE_COUNT } from '../ReceiptBatcher';
-import { INITIAL_RETRY_DELAY_MS } from '../RetryScheduler';
-import { getRouteId, MAX_ROUTED_HOP_COUNT } from '../Route';
+import { INITIAL_RETRY_DELAY_MS, MAX_CONGESTION_DELAY_MS } from '../RetryScheduler';
+import { getRouteId, MAX_ROUTED_HOP_COUNT, ROUTE_LIFETIME_MS } from '../Route';
 import { MAX_IN_FLIGHT_VOTE_COUNT } from '../UpstreamQueue';
 
 let network: TestMesh;
@@ -170,6 +170,19 @@ describe('repair', () => {
 		expect(voter.listSentMessages('routedVote')).toHaveLength(1);
 	});
 
+	it('retries although the congestion never ends', async () => {
+		const signer = admin.group.getAdmin();
+		const createBeacon = (flags) => signer.createBeacon({ ...flags, isCongested: true });
+		jest.spyOn(admin.group, 'getAdmin').mockReturnValue({ ...signer, createBeacon });
+		await network.connectPhones(admin, forwarder, voter);
+		forwarder.loseMessages('routedVote');
+
+		voter.castVote();
+		await network.clock.advanceTime(MAX_CONGESTION_DELAY_MS + 3 * INITIAL_RETRY_DELAY_MS);
+
+		expect(voter.listSentMessages('routedVote')).toHaveLength(2);
+	});
+
 	it('requeues what it sent on a link that closed, after the author has left', async () => {
 		const leavingPhone = network.addPhone();
 		await network.connectPhones(admin, leavingPhone, forwarder, voter);
@@ -215,6 +228,30 @@ describe('a vote that is stored with no upstream', () => {
 		await network.clock.advanceTime(2 * INITIAL_RETRY_DELAY_MS);
 
 		expect(admin.hasEvent(vote)).toBe(true);
+		expect(forwarder.group.unroutedVotes.listVotes()).toEqual([]);
+	});
+});
+
+describe('a vote that is stored with an upstream', () => {
+	let vote;
+
+	beforeEach(async () => {
+		await network.connectPhones(admin, network.addPhone(), forwarder, voter);
+		forwarder.loseMessages('routedVote');
+		vote = voter.castVote();
+		await network.deliverMessages();
+	});
+
+	it('enters the persistent queue when the route expires with no further beacon', async () => {
+		admin.mesh.stop();
+		await network.clock.advanceTime(ROUTE_LIFETIME_MS);
+
+		expect(forwarder.group.unroutedVotes.listVotes()).toMatchObject([{ id: vote.id }]);
+	});
+
+	it('stays out of the persistent queue while beacons arrive', async () => {
+		await network.clock.advanceTime(ROUTE_LIFETIME_MS);
+
 		expect(forwarder.group.unroutedVotes.listVotes()).toEqual([]);
 	});
 });
