@@ -3,6 +3,7 @@ import { computeVotePercent } from '../votePercent';
 describe('computeVotePercent', () => {
 	it.each([
 		[0, 48, 0],
+		[16, 48, 33],
 		[24, 48, 50],
 		[32, 48, 67],
 		[48, 48, 100],
@@ -15,6 +16,7 @@ describe('computeVotePercent', () => {
 		[1, 10_000, 0.01],
 		[100, 201, 49.8],
 		[101, 201, 50.2],
+		[67, 200, 33.5],
 		[133, 200, 66.5],
 		[6_666, 10_000, 66.66],
 		[399, 400, 99.8],
