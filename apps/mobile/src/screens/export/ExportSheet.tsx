@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { FieldError } from '../../components/FieldError';
 import type { IconName } from '../../components/Icon';
 import { EmptyPollsIllustration } from '../../components/illustrations/EmptyPollsIllustration';
 import { Notice } from '../../components/Notice';
 import { ProgressIndicator } from '../../components/ProgressIndicator';
 import { RadioOption } from '../../components/RadioOption';
 import { createSubtask, useProgressTask } from '../../hooks/useProgressTask';
+import { getErrorKey } from '../../i18n/getErrorKey';
 import { useEngine } from '../../providers/EngineProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { useAppSelector } from '../../store/hooks';
@@ -36,17 +38,19 @@ interface ExportSheetProps {
 }
 
 export function ExportSheet({ groupId, pollId, onDismiss }: ExportSheetProps): ReactElement {
-	const { t } = useTranslation('exportSheet');
+	const { t } = useTranslation(['exportSheet', 'errors']);
 	const engine = useEngine();
 	const { sharing } = useServices();
 	const labels = useMinutesLabels();
 	const { percent, runTask } = useProgressTask();
 	const [format, setFormat] = useState<ExportFormat>('xlsx');
+	const [hasVoteMismatch, setHasVoteMismatch] = useState(false);
 	const groupPolls = useAppSelector((state) => selectPolls(state, groupId));
 	const polls = groupPolls.filter(({ id }) => pollId === undefined || id === pollId);
 	const unpublishedCount = polls.filter(({ result }) => !result).length;
 
 	async function shareExport(): Promise<void> {
+		setHasVoteMismatch(false);
 		const pollIdsOldestFirst = polls.map(({ id }) => id).reverse();
 		const file = await runTask(async (task) => {
 			const { onProgress } = createSubtask(task, 0, LOADING_FRACTION);
@@ -54,6 +58,11 @@ export function ExportSheet({ groupId, pollId, onDismiss }: ExportSheetProps): R
 			return createExportFile(source, { format, labels }, createSubtask(task, LOADING_FRACTION, 1));
 		});
 		if (file && (await sharing.shareFile(file)) === 'shared') onDismiss();
+	}
+
+	function showVoteMismatch(error: unknown): void {
+		if (getErrorKey(error) !== 'resultVotesMismatch') throw error;
+		setHasVoteMismatch(true);
 	}
 
 	if (polls.length === 0) {
@@ -76,8 +85,13 @@ export function ExportSheet({ groupId, pollId, onDismiss }: ExportSheetProps): R
 			onDismiss={onDismiss}
 			footer={
 				<>
+					{hasVoteMismatch && <FieldError message={t('errors:resultVotesMismatch')} />}
 					{percent !== null && <ProgressIndicator label={t('preparing')} percent={percent} />}
-					<Button icon="share-variant-outline" label={t('share')} onPress={shareExport} />
+					<Button
+						icon="share-variant-outline"
+						label={t('share')}
+						onPress={() => shareExport().catch(showVoteMismatch)}
+					/>
 				</>
 			}
 		>

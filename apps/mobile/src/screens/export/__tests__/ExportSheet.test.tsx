@@ -101,6 +101,7 @@ describe('Export', () => {
 		await launchInGroupExport(app);
 
 		await app.press('Share file');
+		await app.advanceTime(10_000);
 
 		expect(screen.getByText(/phone that published/)).toBeOnTheScreen();
 	});
