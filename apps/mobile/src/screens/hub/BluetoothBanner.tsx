@@ -28,9 +28,7 @@ export function BluetoothBanner({
 	const { permissions } = useServices();
 	const isLargeText = useIsLargeText();
 	const bluetooth = useAppSelector((state) => selectConnectivity(state, groupId)?.bluetooth);
-	const isRelayConnected = useAppSelector(
-		(state) => selectConnectivity(state, groupId)?.relay === 'connected',
-	);
+	const relay = useAppSelector((state) => selectConnectivity(state, groupId)?.relay);
 	const isScanBlocked = useIsScanBlocked();
 	const status = bluetooth === 'on' && isScanBlocked ? 'scanBlocked' : bluetooth;
 	if (!permission.status || !status || status === 'on' || status === 'unknown') return null;
@@ -43,15 +41,20 @@ export function BluetoothBanner({
 		return { label: t('settings'), onPress: () => permissions.openSettings(SETTINGS_PAGES[fault]) };
 	}
 
-	const message = t(isRelayConnected ? 'relayOnly' : `${status}.message`);
+	function getMessage(fault: BluetoothFault): string {
+		if (relay === 'connected') return t('relayOnly');
+		if (relay === 'disabled' && fault === 'unsupported') return t('otherPhoneNeeded');
+		return t(`${fault}.message`);
+	}
+
 	return (
 		<View role="status" aria-live="polite" style={style}>
 			<Notice
-				tone={isRelayConnected || status === 'scanBlocked' ? 'warning' : 'error'}
+				tone={relay === 'connected' || status === 'scanBlocked' ? 'warning' : 'error'}
 				icon={status === 'scanBlocked' ? 'map-marker-off' : 'bluetooth-off'}
 				title={t(`${status}.title`)}
 				// The banner does not scroll, so with large text its message would fill the screen.
-				message={isLargeText ? undefined : message}
+				message={isLargeText ? undefined : getMessage(status)}
 				action={getAction(status)}
 			/>
 		</View>

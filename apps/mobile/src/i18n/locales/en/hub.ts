@@ -15,6 +15,7 @@ export const hub = {
 			message: 'This phone can take part only through the relay.',
 		},
 		scanBlocked: { title: 'Location is off', message: 'Turn it on to find phones nearby.' },
+		otherPhoneNeeded: 'This group needs it. Use another phone.',
 		relayOnly: 'Using the relay only.',
 		allow: 'Allow',
 		settings: 'Settings',

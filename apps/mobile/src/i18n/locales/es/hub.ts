@@ -21,6 +21,7 @@ export const hub: Translation<typeof english> = {
 			title: 'Ubicación desactivada',
 			message: 'Actívala para encontrar teléfonos cercanos.',
 		},
+		otherPhoneNeeded: 'Este grupo lo necesita. Usa otro teléfono.',
 		relayOnly: 'Solo se usa el repetidor.',
 		allow: 'Permitir',
 		settings: 'Ajustes',

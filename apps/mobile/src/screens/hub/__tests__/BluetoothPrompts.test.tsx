@@ -77,10 +77,10 @@ describe('BluetoothPrompts', () => {
 		expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 	});
 
-	it('says that only the relay can be used if Bluetooth is unsupported', async () => {
+	it('asks for another phone if Bluetooth is unsupported and the relay is off', async () => {
 		await launchHub('unsupported', 'unavailable');
 
-		expect(screen.getByText('This phone can take part only through the relay.')).toBeOnTheScreen();
+		expect(screen.getByText('This group needs it. Use another phone.')).toBeOnTheScreen();
 	});
 
 	it('keeps the banner on another tab', async () => {
