@@ -1,7 +1,14 @@
 import { captureScreen } from '../../support/captureScreen';
 import { expect, test } from '../../support/fixtures';
 import { launchAdminTab, tapButton, tapDialogButton } from '../../support/screens';
-import { SAMPLE_POLLS, seedGroup, seedOpenPoll } from '../../support/seeding';
+import {
+	SAMPLE_POLLS,
+	seedGroup,
+	seedOpenPoll,
+	seedVotes,
+	waitForPoll,
+} from '../../support/seeding';
+import { seedResult } from './adminData';
 
 test('co-admins', async ({ addPhone }) => {
 	const admin = await addPhone();
@@ -28,4 +35,23 @@ test('co-admins', async ({ addPhone }) => {
 	const coAdminPage = await launchAdminTab(coAdmin);
 	await tapButton(coAdminPage, `Publish result: ${SAMPLE_POLLS.accounts.title}`);
 	await captureScreen(coAdminPage, 'co-admins-confirm-publish');
+});
+
+test('export of a result that a co-admin counted differently', async ({ addPhone }) => {
+	const admin = await addPhone();
+	const coAdmin = await addPhone();
+	const groupId = await seedGroup(admin, [coAdmin]);
+	await admin.engine.addAdmin(groupId, await coAdmin.engine.getMemberCode(groupId));
+	const pollId = await seedOpenPoll(admin, groupId, SAMPLE_POLLS.accounts);
+	await waitForPoll(coAdmin, pollId);
+	await coAdmin.updateSettings({ isBluetoothOn: false });
+	await seedVotes(admin, pollId, { optionCounts: [1] });
+	await seedResult(coAdmin, groupId, pollId);
+	await coAdmin.updateSettings({ isBluetoothOn: true });
+	const page = await launchAdminTab(admin);
+
+	await tapButton(page, `Export: ${SAMPLE_POLLS.accounts.title}`);
+	await tapButton(page, 'Share file');
+	await expect(page.getByText('Export from the phone that published it')).toBeVisible();
+	await captureScreen(page, 'export-error');
 });

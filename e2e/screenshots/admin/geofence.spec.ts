@@ -64,3 +64,15 @@ test('geofence without a position', async ({ addPhone }) => {
 		await tapButton(page, 'Back');
 	}
 });
+
+test('first geofence chosen on the map', async ({ addPhone }) => {
+	const admin = await addPhone({ locationPermission: 'blocked' });
+	await seedGroup(admin, [], { isRelayEnabled: true });
+	const page = await launchAdminTab(admin);
+
+	await tapButton(page, 'Voting area');
+	await captureScreen(page, 'geofence-blocked-with-map');
+
+	await tapButton(page, 'Choose on the map');
+	await captureScreen(page, 'geofence-center-picker');
+});

@@ -77,6 +77,18 @@ test('group list', async ({ addPhone }) => {
 	await captureScreen(page, 'hub-leave-only-admin');
 });
 
+test('launch', async ({ addPhone, context }) => {
+	const phone = await addPhone();
+	await context.addInitScript(() => {
+		// A read that never completes holds the app on its launch screen.
+		Object.assign(IDBObjectStore.prototype, { getAllKeys: () => new Promise(() => {}) });
+	});
+
+	const page = await phone.launchApp();
+	await expect(page.getByRole('progressbar', { name: 'Hallvote' })).toBeVisible();
+	await captureScreen(page, 'startup-launch');
+});
+
 test('start failure', async ({ addPhone, context }) => {
 	const phone = await addPhone();
 	await context.addInitScript(() => {

@@ -35,6 +35,12 @@ test('joining', async ({ addPhone }) => {
 	await captureScreen(page, 'scan-camera-blocked');
 	await tapButton(page, 'Close');
 
+	await phone.updateSettings({ cameraPermission: 'unavailable' });
+	await tapButton(page, 'Scan to join');
+	await expect(getVisibleText(page, 'This phone has no camera')).toBeVisible();
+	await captureScreen(page, 'scan-no-camera');
+	await tapButton(page, 'Close');
+
 	await phone.openDeepLink(await admin.engine.getInviteLink(groupId));
 	await expect(getButton(page, 'Join group')).toBeVisible();
 	await captureScreen(page, 'join-link');
@@ -58,14 +64,18 @@ test('joining', async ({ addPhone }) => {
 
 test('voter passes', async ({ addPhone }) => {
 	const admin = await addPhone();
+	const coAdmin = await addPhone();
 	const guest = await addPhone();
-	const groupId = await seedGroup(admin, [guest]);
-	const [voidedLink, validLink] = await seedCredentials(admin, groupId, 2);
+	const groupId = await seedGroup(admin, [coAdmin, guest]);
+	await admin.engine.addAdmin(groupId, await coAdmin.engine.getMemberCode(groupId));
+	const [voidedLink] = await seedCredentials(admin, groupId, 2);
 	await admin.engine.voidCredential(groupId, voidedLink!);
-	await waitForPoll(
-		guest,
-		await seedOpenPoll(admin, groupId, { ...SAMPLE_POLLS.treasurer, requiresCredential: true }),
-	);
+	const pollId = await seedOpenPoll(admin, groupId, {
+		...SAMPLE_POLLS.treasurer,
+		requiresCredential: true,
+	});
+	for (const member of [coAdmin, guest]) await waitForPoll(member, pollId);
+	const [newerLink] = await seedCredentials(coAdmin, groupId, 1);
 
 	const page = await launchGroupHub(guest);
 	await captureScreen(page, 'polls-guest');
@@ -77,8 +87,12 @@ test('voter passes', async ({ addPhone }) => {
 	await expect(getVisibleText(page, 'Your voter pass is void')).toBeVisible();
 	await captureScreen(page, 'poll-credential-voided');
 
-	await guest.pointCameraAtQrCode(validLink!);
+	await guest.pointCameraAtQrCode(newerLink!);
 	await tapButton(page, 'Scan a voter pass');
 	await expect(getButton(page, 'Replace pass')).toBeVisible();
 	await captureScreen(page, 'scan-replace-credential');
+
+	await tapDialogButton(page, 'Replace pass');
+	await expect(getVisibleText(page, 'Your pass is newer than this poll')).toBeVisible();
+	await captureScreen(page, 'poll-credential-too-new');
 });

@@ -64,7 +64,7 @@ test('chat and mesh', async ({ addPhone }) => {
 	await captureScreen(page, 'mesh-stalled');
 });
 
-test('Bluetooth off without the relay', async ({ addPhone }) => {
+test('no Bluetooth and no relay', async ({ addPhone }) => {
 	const phone = await addPhone({ isBluetoothOn: false });
 	await seedGroup(await addPhone(), [phone]);
 
@@ -73,4 +73,8 @@ test('Bluetooth off without the relay', async ({ addPhone }) => {
 	await captureScreen(page, 'polls-disconnected');
 	await selectTab(page, 'Mesh');
 	await captureScreen(page, 'mesh-bluetooth-off');
+
+	await phone.updateSettings({ bluetoothPermission: 'unavailable' });
+	await expect(getVisibleText(page, 'Bluetooth is unavailable')).toBeVisible();
+	await captureScreen(page, 'mesh-bluetooth-unsupported');
 });

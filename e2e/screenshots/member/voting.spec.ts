@@ -13,6 +13,7 @@ import {
 import {
 	createOptionChoice,
 	SAMPLE_POLLS,
+	seedCredentials,
 	seedGroup,
 	seedOpenPoll,
 	seedVotes,
@@ -149,4 +150,51 @@ test('a vote that misses the result', async ({ addPhone }) => {
 	await captureScreen(page, 'poll-result-not-counted');
 	await tapButton(page, 'Back');
 	await captureScreen(page, 'polls-not-counted');
+});
+
+test('a late recast', async ({ addPhone }) => {
+	const admin = await addPhone();
+	const voter = await addPhone();
+	const groupId = await seedGroup(admin, [voter]);
+	const pollId = await seedOpenPoll(admin, groupId, pets);
+	await waitForPoll(voter, pollId);
+	await voter.engine.castVote(groupId, pollId, createOptionChoice(0));
+	await waitForPoll(voter, pollId, { ownVote: { delivery: 'counted' } });
+	await voter.updateSettings({ isBluetoothOn: false });
+	await seedVotes(admin, pollId, { optionCounts: [132, 67] });
+	await admin.engine.closePoll(groupId, pollId);
+	await admin.engine.publishResult(groupId, pollId);
+	await voter.engine.castVote(groupId, pollId, createOptionChoice(1));
+	const page = await launchPoll(voter, pets.title);
+
+	await voter.updateSettings({ isBluetoothOn: true });
+	await expect(getVisibleText(page, 'Your change came too late')).toBeVisible();
+	await captureScreen(page, 'poll-result-late-recast');
+
+	await tapButton(page, 'Back');
+	await captureScreen(page, 'polls-late-recast');
+});
+
+test('a superseded vote', async ({ addPhone }) => {
+	const admin = await addPhone();
+	// Through the relay, a member receives receipts but not the votes of other phones.
+	const voter = await addPhone({ isBluetoothOn: false });
+	const secondPhone = await addPhone();
+	const groupId = await seedGroup(admin, [], { isRelayEnabled: true });
+	const [link] = await seedCredentials(admin, groupId, 1);
+	const pollId = await seedOpenPoll(admin, groupId, { ...treasurer, requiresCredential: true });
+	for (const phone of [voter, secondPhone]) {
+		await phone.engine.joinGroup(link!);
+		await waitForPoll(phone, pollId);
+	}
+	await voter.updateSettings({ isNetworkOn: false });
+	await voter.engine.castVote(groupId, pollId, createOptionChoice(0));
+	await secondPhone.engine.castVote(groupId, pollId, createOptionChoice(0));
+	await secondPhone.engine.castVote(groupId, pollId, createOptionChoice(1));
+	await waitForPoll(secondPhone, pollId, { ownVote: { delivery: 'counted' } });
+	const page = await launchPoll(voter, treasurer.title);
+
+	await voter.updateSettings({ isNetworkOn: true });
+	await expect(getVisibleText(page, 'A later vote replaced this one')).toBeVisible();
+	await captureScreen(page, 'poll-superseded');
 });
