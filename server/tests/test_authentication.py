@@ -66,7 +66,7 @@ async def test_a_wrong_token_writes_no_icon(group, outsider):
 async def test_a_wrong_token_receives_only_an_error_on_the_socket(group, outsider):
     await group.store_events(create_votes(1))
 
-    async with outsider.subscribe() as socket:
+    async with outsider.open_subscription() as socket:
         assert (await socket.receive_message())["error"]["code"] == "unauthorized"
         assert await socket.receive_close_code() == 4401
 

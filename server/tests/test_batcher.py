@@ -13,7 +13,7 @@ async def return_items(_key, items):
 async def test_concurrent_requests_share_one_call():
     batcher = Batcher(return_items)
 
-    results = await asyncio.gather(batcher.submit("a", [1]), batcher.submit("a", [2]))
+    results = await asyncio.gather(batcher.submit_request("a", [1]), batcher.submit("a", [2]))
 
     assert results == [[1, 2], [1, 2]]
 
@@ -21,7 +21,7 @@ async def test_concurrent_requests_share_one_call():
 async def test_different_keys_share_no_call():
     batcher = Batcher(return_items)
 
-    results = await asyncio.gather(batcher.submit("a", [1]), batcher.submit("b", [2]))
+    results = await asyncio.gather(batcher.submit_request("a", [1]), batcher.submit("b", [2]))
 
     assert results == [[1], [2]]
 
@@ -32,7 +32,9 @@ async def test_different_keys_share_no_call():
 async def test_limits_a_call_to_2000_items(item_count, expected_call_sizes):
     batcher = Batcher(return_items)
 
-    results = await asyncio.gather(batcher.submit("a", [0]), batcher.submit("a", range(item_count)))
+    results = await asyncio.gather(
+        batcher.submit_request("a", [0]), batcher.submit("a", range(item_count))
+    )
 
     assert [len(items) for items in results] == expected_call_sizes
 
@@ -46,10 +48,10 @@ async def test_a_request_does_not_join_a_call_that_has_started():
         return items
 
     batcher = Batcher(block_until_released)
-    first_request = asyncio.create_task(batcher.submit("a", [1]))
+    first_request = asyncio.create_task(batcher.submit_request("a", [1]))
     await has_started.wait()
 
-    second_request = asyncio.create_task(batcher.submit("a", [2]))
+    second_request = asyncio.create_task(batcher.submit_request("a", [2]))
     can_finish.set()
 
     assert await asyncio.gather(first_request, second_request) == [[1], [2]]
@@ -63,15 +65,17 @@ async def test_an_error_reaches_every_request_of_the_call():
 
     batcher = Batcher(raise_error)
 
-    results = await asyncio.gather(batcher.submit("a"), batcher.submit("a"), return_exceptions=True)
+    results = await asyncio.gather(
+        batcher.submit_request("a"), batcher.submit("a"), return_exceptions=True
+    )
 
     assert results == [error, error]
 
 
 async def test_a_cancelled_request_does_not_affect_the_others():
     batcher = Batcher(return_items)
-    cancelled_request = asyncio.create_task(batcher.submit("a", [1]))
-    other_request = asyncio.create_task(batcher.submit("a", [2]))
+    cancelled_request = asyncio.create_task(batcher.submit_request("a", [1]))
+    other_request = asyncio.create_task(batcher.submit_request("a", [2]))
     await asyncio.sleep(0)
 
     cancelled_request.cancel()

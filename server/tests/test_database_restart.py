@@ -54,7 +54,7 @@ async def test_answers_an_upload_with_503_during_an_outage(client, proxy):
 async def test_closes_a_new_subscription_during_an_outage(client, proxy):
     proxy.go_offline()
 
-    async with client.subscribe() as socket:
+    async with client.open_subscription() as socket:
         assert await socket.receive_close_code() == 4503
 
 

@@ -62,7 +62,7 @@ async def test_blocking_closes_an_open_socket(send_request, group):
 async def test_blocking_refuses_a_new_socket(send_request, group):
     await send_request("PUT", f"/groups/{group.id}/block")
 
-    async with group.subscribe() as socket:
+    async with group.open_subscription() as socket:
         assert await socket.receive_close_code() == 4403
 
 

@@ -17,12 +17,12 @@ def run_purge(database, database_url):
 
 @pytest.fixture
 def store_old_poll(group, database_url):
-    async def store(age_days):
+    async def store_group(age_days):
         await group.store_events([POLL])
         statement = "UPDATE groups SET last_upload_at = now() - $2::interval WHERE id = $1"
         await execute_sql(database_url, statement, group.id, timedelta(days=age_days))
 
-    return store
+    return store_group
 
 
 @pytest.mark.parametrize(("age_days", "expected_events"), [(179, [POLL]), (181, [])])

@@ -82,7 +82,7 @@ async def test_wrong_tokens_do_not_count_toward_the_rate_of_a_group(relay):
     group_id = derive_group_id(os.urandom(32))
     for _ in range(BURST_SIZE):
         with suppress(RelayError):
-            relay.authorize(group_id, "0" * 64)
+            relay.authorize_request(group_id, "0" * 64)
 
     epoch = await relay.publish_events(group_id, [Envelope(**create_votes(1)[0])])
 

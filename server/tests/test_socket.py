@@ -7,7 +7,7 @@ from tests.support.envelopes import CONTROL_TYPES, create_envelope, create_votes
 
 
 async def test_answers_a_subscription_even_without_events(group):
-    async with group.subscribe() as socket:
+    async with group.open_subscription() as socket:
         message = await socket.receive_message()
 
     assert (message["type"], message["events"], message["hasMore"]) == ("event", [], False)
@@ -18,7 +18,7 @@ async def test_sends_every_page_of_stored_events(group):
     await group.store_events(votes[:350])
     await group.store_events(votes[350:])
 
-    async with group.subscribe() as socket:
+    async with group.open_subscription() as socket:
         assert await socket.receive_events(700) == votes
 
 
@@ -28,7 +28,7 @@ async def test_sends_an_event_stored_between_a_get_and_the_subscription(group):
     later_votes = create_votes(1)
     await group.store_events(later_votes)
 
-    async with group.subscribe(since=cursor) as socket:
+    async with group.open_subscription(since=cursor) as socket:
         assert await socket.receive_events(1) == later_votes
 
 
@@ -75,7 +75,7 @@ async def test_resumes_from_the_cursor_of_a_live_message(group):
     missed_votes = create_votes(2)
     await group.store_events(missed_votes)
 
-    async with group.subscribe(since=cursor) as socket:
+    async with group.open_subscription(since=cursor) as socket:
         assert await socket.receive_events(2) == missed_votes
 
 
@@ -84,7 +84,7 @@ async def test_sockets_that_subscribe_during_uploads_miss_nothing(group):
 
     async def receive_ids_until_last_vote():
         ids = set()
-        async with group.subscribe() as socket:
+        async with group.open_subscription() as socket:
             while votes[-1]["id"] not in ids:
                 ids.update(event["id"] for event in await socket.receive_events(1))
         return ids
@@ -152,7 +152,7 @@ async def test_closes_on_a_second_subscription(group):
 
 
 async def test_closes_on_a_subscription_to_all_receipts(group):
-    async with group.subscribe(types=["vote.receipt"]) as socket:
+    async with group.open_subscription(types=["vote.receipt"]) as socket:
         assert await socket.receive_close_code() == 4422
 
 

@@ -25,7 +25,7 @@ cli = typer.Typer(help="The Hallvote relay.", add_completion=False, pretty_excep
 @cli.command()
 def serve(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the HTTP API and the socket until SIGTERM or SIGINT."""
-    run_server(_initialize(), host, port)
+    run_server(_initialize_process(), host, port)
 
 
 @cli.command()
@@ -65,7 +65,7 @@ def write_openapi(output_path: Path) -> None:
     output_path.write_text(json.dumps(create_openapi_document(), indent="\t") + "\n")
 
 
-def _initialize() -> Settings:
+def _initialize_process() -> Settings:
     """Load the settings and configure logging, or exit with the invalid variables' names."""
     try:
         settings = Settings()
@@ -86,6 +86,6 @@ def _run_with_database(operation: Callable[[Database], Awaitable[None]]) -> None
             await operation(database)
 
     try:
-        asyncio.run(run_operation(_initialize()))
+        asyncio.run(run_operation(_initialize_process()))
     except RelayError as error:
         sys.exit(error.body.message)

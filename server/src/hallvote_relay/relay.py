@@ -30,7 +30,7 @@ class Relay:
             get_time=get_time,
         )
 
-    def authorize(self, group_id: UUID, token: str) -> None:
+    def authorize_request(self, group_id: UUID, token: str) -> None:
         # The token comes first, so that an outsider cannot use up a group's rate limit.
         check_relay_token(group_id, token)
         self.check_rate_limit(group_id)

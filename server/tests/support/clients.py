@@ -59,7 +59,7 @@ class GroupClient:
             yield SocketClient(connection)
 
     @asynccontextmanager
-    async def subscribe(self, types=ADMIN_TYPES, since=0):
+    async def open_subscription(self, types=ADMIN_TYPES, since=0):
         """Yield a socket that has sent its subscription and read nothing."""
         async with self.open_socket() as socket:
             await socket.send_message("subscribe", token=self.token, since=since, types=types)
@@ -68,7 +68,7 @@ class GroupClient:
     @asynccontextmanager
     async def subscribe_live(self, types=ADMIN_TYPES):
         """Yield a socket that has read past the stored events."""
-        async with self.subscribe(types) as socket:
+        async with self.open_subscription(types) as socket:
             while (await socket.receive_message())["hasMore"]:
                 pass
             yield socket

@@ -9,11 +9,14 @@ import {
 } from '@hallvote/engine';
 import { createBleTransport, createMesh, type MeshGroup } from '@hallvote/mesh';
 import { systemEnvironment } from '@hallvote/mobile/src/platform/systemEnvironment';
+import { createCachingVerifier } from '@hallvote/protocol/test/cachingVerifier';
+import { verifyWithNoble } from '@hallvote/protocol/test/nobleVerifier';
 import { FakeBleAdapter } from '../radio/FakeBleAdapter';
 import { createRelayNetwork } from '../services/relayNetwork';
 import type { PhoneStorage } from '../services/storage';
 import type { SettingsStore } from '../settings/SettingsStore';
-import { verifyWithCache } from './cachingVerifier';
+
+const verifyWithCache = createCachingVerifier(verifyWithNoble);
 
 /** The engine's latest views, by group id or poll id. */
 export interface EngineState {

@@ -25,13 +25,13 @@ Dimensions.get = (name) => {
 const addUnscaledListener = Dimensions.addEventListener;
 const fontScaleListeners = new Set<() => void>();
 Dimensions.addEventListener = (type, handler) => {
-	const listener = (): void =>
+	const notifyHandler = (): void =>
 		handler({ window: Dimensions.get('window'), screen: Dimensions.get('screen') });
-	const subscription = addUnscaledListener(type, listener);
+	const subscription = addUnscaledListener(type, notifyHandler);
 	const removeUnscaledListener = subscription.remove;
-	fontScaleListeners.add(listener);
+	fontScaleListeners.add(notifyHandler);
 	subscription.remove = () => {
-		fontScaleListeners.delete(listener);
+		fontScaleListeners.delete(notifyHandler);
 		removeUnscaledListener();
 	};
 	return subscription;
@@ -70,7 +70,7 @@ export function setFontScale(newFontScale: number): void {
 	if (newFontScale === fontScale) return;
 	fontScale = newFontScale;
 	scaledSizes = new WeakMap();
-	fontScaleListeners.forEach((listener) => listener());
+	fontScaleListeners.forEach((notifyHandler) => notifyHandler());
 	scaleTextElements();
 	if (fontScale === 1) observer.disconnect();
 	else observer.observe(document.body, { childList: true, subtree: true });

@@ -3,9 +3,10 @@ import { VirtualClock } from '@hallvote/mesh/test/VirtualClock';
 import { type Choice, getOptionId, type Tally, type VerifiedEvent } from '@hallvote/protocol';
 import { createSeededRandom, type SeededRandom } from '@hallvote/protocol/test/seededRandom';
 import { TEST_START_TIME_MS } from '@hallvote/protocol/test/TestGroup';
+import { createCachingVerifier } from '@hallvote/protocol/test/cachingVerifier';
+import { verifySynchronously } from '@hallvote/protocol/test/synchronousVerifier';
 import { POLICIES } from '../baselines/policies';
 import { RADIO_PROFILES, RadioNetwork, type RadioProfile } from '../radio';
-import { createCachingVerifier } from './cachingVerifier';
 import { createPhoneOptions } from './hall';
 import { SimulatedPhone } from './SimulatedPhone';
 import type { SimulationOptions } from './SimulationOptions';
@@ -95,7 +96,7 @@ export class Simulation {
 		const { policy, scenario, seed } = this.options;
 		const phoneOptions = createPhoneOptions(this.options, this.random);
 		scenario?.configurePhones?.(phoneOptions, this.random);
-		const verifier = createCachingVerifier();
+		const verifier = createCachingVerifier(verifySynchronously);
 		const logger = { warn: (message: string) => this.warnings.add(message) };
 
 		return phoneOptions.map((options, index) => {

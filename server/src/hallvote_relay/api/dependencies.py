@@ -30,7 +30,7 @@ async def authorize_group(
     group_id: GroupId,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(relay_token_scheme)],
 ) -> UUID:
-    relay.authorize(group_id, credentials.credentials if credentials else "")
+    relay.authorize_request(group_id, credentials.credentials if credentials else "")
     return group_id
 
 

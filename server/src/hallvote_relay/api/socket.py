@@ -25,11 +25,11 @@ async def handle_socket(websocket: WebSocket) -> None:
         await websocket.accept()
         try:
             subscription = await _receive_subscription(socket)
-            relay.authorize(group_id, subscription.token)
+            relay.authorize_request(group_id, subscription.token)
             subscriber = Subscriber(subscription.types)
-            with relay.channels.subscribe(group_id, subscriber) as channel:
+            with relay.channels.open_subscription(group_id, subscriber) as channel:
                 session = SocketSession(relay, group_id, socket, channel, subscriber)
-                await session.run(subscription.since)
+                await session.serve_socket(subscription.since)
         except RelayError as error:
             await socket.close(error)
 

@@ -32,7 +32,7 @@ class SocketSession:
     channel: GroupChannel
     subscriber: Subscriber
 
-    async def run(self, since: int) -> None:
+    async def serve_socket(self, since: int) -> None:
         """Serve the socket until it raises `WebSocketDisconnect` or a fatal `RelayError`."""
         tasks = [
             asyncio.create_task(self._handle_messages()),

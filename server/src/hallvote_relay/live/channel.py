@@ -30,7 +30,7 @@ class GroupChannel:
         self._has_cursor = asyncio.Event()
         self._is_read_requested = asyncio.Event()
         self._is_read_requested.set()
-        self._task = asyncio.create_task(self._run())
+        self._task = asyncio.create_task(self._run_delivery_loop())
 
     @property
     def has_subscribers(self) -> bool:
@@ -67,7 +67,7 @@ class GroupChannel:
     def close(self) -> None:
         self._task.cancel()
 
-    async def _run(self) -> None:
+    async def _run_delivery_loop(self) -> None:
         while True:
             await self._is_read_requested.wait()
             self._is_read_requested.clear()

@@ -22,22 +22,22 @@ class NotificationListener:
         self.is_connected = False
         self._database = database
         self._channels = channels
-        self._task = asyncio.create_task(self._run())
+        self._task = asyncio.create_task(self._run_connection_loop())
 
     async def aclose(self) -> None:
         self._task.cancel()
         with suppress(asyncio.CancelledError):
             await self._task
 
-    async def _run(self) -> None:
+    async def _run_connection_loop(self) -> None:
         while True:
             try:
-                await self._listen()
+                await self._receive_notifications()
             except Exception as error:
                 logger.error("listener_disconnected", error=repr(error))
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
-    async def _listen(self) -> None:
+    async def _receive_notifications(self) -> None:
         connection = await self._database.open_driver_connection()
         try:
             await connection.add_listener(NOTIFICATION_CHANNEL, self._handle_notification)

@@ -15,7 +15,7 @@ class ChannelRegistry:
         self._channels: dict[UUID, GroupChannel] = {}
 
     @contextmanager
-    def subscribe(self, group_id: UUID, subscriber: Subscriber) -> Iterator[GroupChannel]:
+    def open_subscription(self, group_id: UUID, subscriber: Subscriber) -> Iterator[GroupChannel]:
         if group_id not in self._channels:
             self._channels[group_id] = GroupChannel(self._database, group_id)
         channel = self._channels[group_id]

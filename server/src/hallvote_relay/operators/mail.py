@@ -23,7 +23,7 @@ def send_mail(settings: Settings, recipients: Sequence[str], subject: str, body:
 
     # smtplib verifies no certificate unless it is given a context.
     tls_context = ssl.create_default_context()
-    with _connect(settings, tls_context) as client:
+    with _open_connection(settings, tls_context) as client:
         if settings.smtp_security == "starttls":
             client.starttls(context=tls_context)
         if settings.smtp_username is not None:
@@ -31,7 +31,7 @@ def send_mail(settings: Settings, recipients: Sequence[str], subject: str, body:
         client.send_message(message)
 
 
-def _connect(settings: Settings, tls_context: ssl.SSLContext) -> smtplib.SMTP:
+def _open_connection(settings: Settings, tls_context: ssl.SSLContext) -> smtplib.SMTP:
     host, port = settings.smtp_host, settings.smtp_port
     if settings.smtp_security == "tls":
         return smtplib.SMTP_SSL(host, port, timeout=SMTP_TIMEOUT_SECONDS, context=tls_context)

@@ -36,7 +36,7 @@ class Batcher(Generic[KeyT, ItemT, ResultT]):
         # The event loop keeps only weak references to tasks.
         self._tasks: dict[KeyT, asyncio.Task[None]] = {}
 
-    async def submit(self, key: KeyT, items: Collection[ItemT] = ()) -> ResultT:
+    async def submit_request(self, key: KeyT, items: Collection[ItemT] = ()) -> ResultT:
         """Return the result of the one call that receives all of `items`."""
         if key not in self._queues:
             self._queues[key] = deque()

@@ -32,13 +32,13 @@ class EventStore:
 
     async def write_events(self, group_id: UUID, envelopes: Collection[Envelope]) -> UUID:
         """Store all of `envelopes` or none, and return the group's epoch after the commit."""
-        return await self._writes.submit(group_id, envelopes)
+        return await self._writes.submit_request(group_id, envelopes)
 
     async def read_events(
         self, group_id: UUID, types: Collection[EventType], since: int
     ) -> EventPage:
-        return await self._page_reads.submit(PageKey(group_id, frozenset(types), since))
+        return await self._page_reads.submit_request(PageKey(group_id, frozenset(types), since))
 
     async def has_receipts(self, group_id: UUID, vote_ids: Collection[UUID]) -> bool:
-        receipted_ids = await self._receipt_lookups.submit(group_id, vote_ids)
+        receipted_ids = await self._receipt_lookups.submit_request(group_id, vote_ids)
         return not receipted_ids.isdisjoint(vote_ids)

@@ -1,7 +1,7 @@
 import type { Scenario } from '../../harness/Scenario';
 import type { Simulation } from '../../harness/Simulation';
 import { REMOTE_POSITION } from '../support/phones';
-import { createScriptedScenario, sleep } from '../support/script';
+import { createScriptedScenario, waitForDuration } from '../support/script';
 
 const STEP_DURATION_MS = 5_000;
 const OUT_OF_RANGE_DURATION_MS = 60_000;
@@ -15,15 +15,15 @@ export function createAdminRestartScenario(): Scenario {
 	return createScriptedScenario({
 		async runDuringPoll(simulation) {
 			const { admin } = simulation;
-			await sleep(simulation, STEP_DURATION_MS);
+			await waitForDuration(simulation, STEP_DURATION_MS);
 			await admin.stopApp();
-			await sleep(simulation, STEP_DURATION_MS);
+			await waitForDuration(simulation, STEP_DURATION_MS);
 			const undeliveredVoteCountAtRestart = countUndeliveredVotes(simulation);
 			await admin.startApp();
 
-			await sleep(simulation, STEP_DURATION_MS);
+			await waitForDuration(simulation, STEP_DURATION_MS);
 			admin.adapter.moveTo(REMOTE_POSITION);
-			await sleep(simulation, OUT_OF_RANGE_DURATION_MS);
+			await waitForDuration(simulation, OUT_OF_RANGE_DURATION_MS);
 			const undeliveredVoteCountAtReturn = countUndeliveredVotes(simulation);
 			admin.adapter.moveTo(admin.options.position);
 			return { undeliveredVoteCountAtRestart, undeliveredVoteCountAtReturn };

@@ -1,7 +1,7 @@
 import type { Clock } from '@hallvote/mesh';
 import { CASTING_PERIOD_MS } from '../../harness/hall';
 import type { Scenario } from '../../harness/Scenario';
-import { createScriptedScenario, sleep } from '../support/script';
+import { createScriptedScenario, waitForDuration } from '../support/script';
 
 const SKEW_MS = 600_000;
 const TALLY_UPDATE_DELAY_MS = 1_000;
@@ -27,9 +27,9 @@ export function createClockSkewScenario(): Scenario {
 		},
 		async runDuringPoll(simulation) {
 			const { admin, groupId, pollId, castVotes } = simulation;
-			await sleep(simulation, CASTING_PERIOD_MS);
+			await waitForDuration(simulation, CASTING_PERIOD_MS);
 			await admin.engine.closePoll(groupId, pollId);
-			await sleep(simulation, TALLY_UPDATE_DELAY_MS);
+			await waitForDuration(simulation, TALLY_UPDATE_DELAY_MS);
 			// The seq of a first vote is the Unix time on the voter's own clock.
 			const localSeconds = Array.from(castVotes.values(), ({ payload }) => payload.seq);
 			return {

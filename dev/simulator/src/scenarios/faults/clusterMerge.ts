@@ -1,6 +1,6 @@
 import type { PhoneOptions, Scenario } from '../../harness/Scenario';
 import { countPhonesWithPoll, waitForPoll } from '../support/phones';
-import { createScriptedScenario, sleep } from '../support/script';
+import { createScriptedScenario, waitForDuration } from '../support/script';
 
 const SEPARATION_METERS = 1_000;
 const MERGE_DELAY_MS = 5_000;
@@ -18,7 +18,7 @@ export function createClusterMergeScenario(): Scenario {
 		},
 		async runDuringPoll(simulation) {
 			const phones = simulation.phones.filter(({ options }) => remoteOptions.has(options));
-			await sleep(simulation, MERGE_DELAY_MS);
+			await waitForDuration(simulation, MERGE_DELAY_MS);
 			const isolatedPhoneCount = phones.length - countPhonesWithPoll(simulation, phones);
 			for (const { adapter, options } of phones) {
 				adapter.moveTo({ x: options.position.x, y: options.position.y - SEPARATION_METERS });

@@ -2,7 +2,7 @@ import type { Scenario } from '../../harness/Scenario';
 import type { SimulatedPhone } from '../../harness/SimulatedPhone';
 import type { Simulation } from '../../harness/Simulation';
 import { overrideOptions, REMOTE_POSITION, selectMembers } from '../support/phones';
-import { createScriptedScenario, sleep, waitUntil } from '../support/script';
+import { createScriptedScenario, waitForDuration, waitUntil } from '../support/script';
 
 const LEAVING_VOTER_RATIO = 0.3;
 const VOTER_EXIT_DELAY_MS = 5_000;
@@ -15,13 +15,13 @@ async function leaveHall(phone: SimulatedPhone): Promise<void> {
 
 async function leaveAfterVoting(simulation: Simulation, phone: SimulatedPhone): Promise<void> {
 	await waitUntil(simulation, () => simulation.castVotes.has(phone) || !phone.isRunning());
-	await sleep(simulation, VOTER_EXIT_DELAY_MS);
+	await waitForDuration(simulation, VOTER_EXIT_DELAY_MS);
 	await leaveHall(phone);
 }
 
 /** Returns the bytes that the forwarder had sent. */
 async function removeBusiestForwarder(simulation: Simulation): Promise<number | null> {
-	await sleep(simulation, FORWARDER_EXIT_DELAY_MS);
+	await waitForDuration(simulation, FORWARDER_EXIT_DELAY_MS);
 	const [forwarder] = simulation.phones
 		.filter((phone) => phone !== simulation.admin && phone.isPresent())
 		.sort((left, right) => right.adapter.bytesSent - left.adapter.bytesSent);

@@ -2,7 +2,7 @@ import type { PhoneOptions, Scenario } from '../../harness/Scenario';
 import type { SimulatedPhone } from '../../harness/SimulatedPhone';
 import type { SimulatedConnection } from '../../radio';
 import { overrideOptions, restartApp, selectMembers } from '../support/phones';
-import { createScriptedScenario, sleep, waitUntil } from '../support/script';
+import { createScriptedScenario, waitForDuration, waitUntil } from '../support/script';
 
 const AFFECTED_RATIO = 0.1;
 const FAULT_DELAY_MS = 5_000;
@@ -24,14 +24,14 @@ function createHalfOpenLinkScenario(
 		configurePhones: (phones) => overrideOptions(selectMembers(phones, AFFECTED_RATIO), overrides),
 		async runDuringPoll(simulation) {
 			const phones = selectMembers(simulation.phones, AFFECTED_RATIO);
-			await sleep(simulation, FAULT_DELAY_MS);
+			await waitForDuration(simulation, FAULT_DELAY_MS);
 			const peerConnections = phones.flatMap(listPeerConnections);
 			const countOpenConnections = (): number =>
 				peerConnections.filter(({ isOpen }) => isOpen).length;
 
 			await Promise.all(phones.map(injectFault));
 			const detection = waitUntil(simulation, () => countOpenConnections() === 0);
-			await sleep(simulation, NOTIFICATION_DELAY_MS);
+			await waitForDuration(simulation, NOTIFICATION_DELAY_MS);
 			return { halfOpenLinkCount: countOpenConnections(), detectionSeconds: await detection };
 		},
 	});

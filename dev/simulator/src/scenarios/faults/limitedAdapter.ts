@@ -6,7 +6,7 @@ import {
 	selectMembers,
 	waitForPoll,
 } from '../support/phones';
-import { createScriptedScenario, sleep } from '../support/script';
+import { createScriptedScenario, waitForDuration } from '../support/script';
 
 const AFFECTED_RATIO = 0.2;
 const POWER_ON_DELAY_MS = 5_000;
@@ -24,7 +24,7 @@ function createLatePowerOnScenario(faults: AdapterFaults): Scenario {
 		},
 		async runDuringPoll(simulation) {
 			const phones = selectMembers(simulation.phones, AFFECTED_RATIO);
-			await sleep(simulation, POWER_ON_DELAY_MS);
+			await waitForDuration(simulation, POWER_ON_DELAY_MS);
 			const isolatedPhoneCount = phones.length - countPhonesWithPoll(simulation, phones);
 			for (const { adapter } of phones) adapter.setState('on');
 			const recoverySeconds = await waitForPoll(simulation, phones);

@@ -11,7 +11,7 @@ import {
 	overrideTransport,
 } from '../support/modifiedApp';
 import { overrideOptions, waitForPoll } from '../support/phones';
-import { createScriptedScenario, sleep } from '../support/script';
+import { createScriptedScenario, waitForDuration } from '../support/script';
 
 /** Long enough for the oversized envelope to reach seven neighbours twice in either profile. */
 const DELIVERY_PERIOD_MS = 45_000;
@@ -88,7 +88,7 @@ export function createMalformedMessageScenario(): Scenario {
 			if (sender) {
 				broadcastPayload(sender.transport, groupId, random.getBytes(RANDOM_PAYLOAD_BYTES));
 				for (const envelope of injectedEnvelopes) broadcastEnvelope(sender, forger, envelope);
-				await sleep(simulation, DELIVERY_PERIOD_MS);
+				await waitForDuration(simulation, DELIVERY_PERIOD_MS);
 				const [connection] = sender.adapter.connections;
 				await connection?.writeFrame(Uint8Array.of(RESERVED_FRAME_HEADER));
 			}

@@ -2,7 +2,7 @@ import type { Clock } from '@hallvote/mesh';
 import type { Scenario } from '../../harness/Scenario';
 import type { SimulatedBleAdapter } from '../../radio';
 import { overrideOptions, restartApp, selectMembers } from '../support/phones';
-import { createScriptedScenario, sleep, waitUntil } from '../support/script';
+import { createScriptedScenario, waitForDuration, waitUntil } from '../support/script';
 
 const AFFECTED_RATIO = 0.1;
 const MAX_SCAN_START_COUNT = 5;
@@ -42,13 +42,13 @@ export function createScanRateLimitScenario(): Scenario {
 
 			for (let count = 0; count < INTERRUPTION_COUNT; count++) {
 				for (const { adapter } of phones) adapter.setState('off');
-				await sleep(simulation, INTERRUPTION_INTERVAL_MS);
+				await waitForDuration(simulation, INTERRUPTION_INTERVAL_MS);
 				for (const { adapter } of phones) adapter.setState('on');
 			}
 			const suppressedScanCountInOneProcess = suppressedScanCount;
 
 			for (let count = 0; count < INTERRUPTION_COUNT; count++) {
-				await sleep(simulation, INTERRUPTION_INTERVAL_MS);
+				await waitForDuration(simulation, INTERRUPTION_INTERVAL_MS);
 				await Promise.all(phones.map(restartApp));
 			}
 			const recoverySeconds = await waitUntil(simulation, () =>

@@ -1,7 +1,7 @@
 import { CASTING_PERIOD_MS } from '../../harness/hall';
 import type { Scenario } from '../../harness/Scenario';
 import { countStoredVotes, overrideOptions, REMOTE_POSITION, waitForPoll } from '../support/phones';
-import { createScriptedScenario, sleep, waitUntil } from '../support/script';
+import { createScriptedScenario, waitForDuration, waitUntil } from '../support/script';
 
 const REMOTE_VOTER_COUNT = 5;
 const DELAY_BEFORE_VOTING_MS = 15_000;
@@ -21,12 +21,12 @@ export function createStoreAndForwardScenario(): Scenario {
 				voters.length - (await countStoredVotes(simulation, simulation.admin, voters));
 
 			// By then a large group has stopped gossiping votes, which is the harder case.
-			await sleep(simulation, CASTING_PERIOD_MS);
+			await waitForDuration(simulation, CASTING_PERIOD_MS);
 			await waitForPoll(simulation, voters);
 			for (const { adapter } of voters) adapter.moveTo(REMOTE_POSITION);
-			await sleep(simulation, DELAY_BEFORE_VOTING_MS);
+			await waitForDuration(simulation, DELAY_BEFORE_VOTING_MS);
 			await Promise.all(voters.map((voter) => simulation.castVote(voter)));
-			await sleep(simulation, DELAY_BEFORE_LEAVING_MS);
+			await waitForDuration(simulation, DELAY_BEFORE_LEAVING_MS);
 
 			const remoteVoteCount = await countUndeliveredVotes();
 			const [returningVoter, ...leavingVoters] = voters;

@@ -6,7 +6,7 @@ import {
 	selectMembers,
 	waitForPoll,
 } from '../support/phones';
-import { createScriptedScenario, sleep } from '../support/script';
+import { createScriptedScenario, waitForDuration } from '../support/script';
 
 const AFFECTED_RATIO = 0.05;
 const SUSPENSION_BEFORE_POLL_MS = 290_000;
@@ -55,7 +55,7 @@ export function createSuspendedTimersScenario(): Scenario {
 		},
 		async runDuringPoll(simulation) {
 			const phones = selectMembers(simulation.phones, AFFECTED_RATIO);
-			await sleep(simulation, SUSPENSION_DURING_POLL_MS);
+			await waitForDuration(simulation, SUSPENSION_DURING_POLL_MS);
 			const isolatedPhoneCount = phones.length - countPhonesWithPoll(simulation, phones);
 			isSuspended = false;
 			for (const callback of deferredCallbacks.splice(0)) callback();

@@ -5,7 +5,7 @@ import type { SimulatedPhone } from '../../harness/SimulatedPhone';
 import type { Simulation } from '../../harness/Simulation';
 import { broadcastEnvelope, createEventForger } from '../support/modifiedApp';
 import { overrideOptions } from '../support/phones';
-import { createScriptedScenario, sleep, waitUntil } from '../support/script';
+import { createScriptedScenario, waitForDuration, waitUntil } from '../support/script';
 
 /** 40 of 140 phones. */
 const CREDENTIALED_RATIO = 2 / 7;
@@ -58,7 +58,7 @@ export function createUncredentialedVotersScenario(): Scenario {
 			const forger = createEventForger(simulation);
 
 			async function castForgedVote(phone: SimulatedPhone): Promise<void> {
-				await sleep(simulation, Math.floor(CASTING_PERIOD_MS * random.getFraction()));
+				await waitForDuration(simulation, Math.floor(CASTING_PERIOD_MS * random.getFraction()));
 				await waitUntil(simulation, () => phone.transport.peers().length > 0);
 				const vote = forger.createVote(pollId, { ts: clock.getUnixTimeMs() });
 				broadcastEnvelope(phone, forger, vote.envelope);
@@ -66,7 +66,7 @@ export function createUncredentialedVotersScenario(): Scenario {
 			}
 
 			await Promise.all(phones.slice(countCredentialedPhones(phones.length)).map(castForgedVote));
-			await sleep(simulation, DELIVERY_PERIOD_MS);
+			await waitForDuration(simulation, DELIVERY_PERIOD_MS);
 			return { uncredentialedVoteCount: simulation.uncountedVoteCount };
 		},
 	});

@@ -1,6 +1,6 @@
 import type { Scenario } from '../../harness/Scenario';
 import { countPhonesWithPoll, overrideOptions, waitForPoll } from '../support/phones';
-import { createScriptedScenario, sleep } from '../support/script';
+import { createScriptedScenario, waitForDuration } from '../support/script';
 
 const JOIN_DELAY_MS = 15_000;
 
@@ -16,7 +16,7 @@ export function createLateJoinerScenario(): Scenario {
 		async runDuringPoll(simulation) {
 			const joiners = simulation.phones.slice(1, 2);
 			const inviteLink = simulation.admin.engine.getInviteLink(simulation.groupId);
-			await sleep(simulation, JOIN_DELAY_MS);
+			await waitForDuration(simulation, JOIN_DELAY_MS);
 			const isolatedPhoneCount = joiners.length - countPhonesWithPoll(simulation, joiners);
 			for (const { engine } of joiners) await engine.joinGroup(inviteLink);
 			return { isolatedPhoneCount, joinSeconds: await waitForPoll(simulation, joiners) };

@@ -3,7 +3,7 @@ import type { Scenario } from '../../harness/Scenario';
 import type { SimulatedPhone } from '../../harness/SimulatedPhone';
 import type { Simulation } from '../../harness/Simulation';
 import { countStoredVotes, overrideOptions, REMOTE_POSITION, waitForPoll } from '../support/phones';
-import { createScriptedScenario, sleep, waitUntil } from '../support/script';
+import { createScriptedScenario, waitForDuration, waitUntil } from '../support/script';
 
 /** Resolves with the seconds from the last vote until each of `phones` holds all of their votes. */
 async function castAndReplicateVotes(
@@ -12,7 +12,10 @@ async function castAndReplicateVotes(
 ): Promise<number> {
 	await Promise.all(
 		phones.map(async (phone) => {
-			await sleep(simulation, Math.floor(CASTING_PERIOD_MS * simulation.random.getFraction()));
+			await waitForDuration(
+				simulation,
+				Math.floor(CASTING_PERIOD_MS * simulation.random.getFraction()),
+			);
 			await simulation.castVote(phone);
 		}),
 	);

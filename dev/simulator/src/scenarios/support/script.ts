@@ -33,7 +33,7 @@ function startStopwatch({ clock }: Simulation): () => number {
 	return () => Math.round(clock.getMonotonicTimeMs() - startTimeMs) / 1_000;
 }
 
-export function sleep({ clock }: Simulation, durationMs: number): Promise<void> {
+export function waitForDuration({ clock }: Simulation, durationMs: number): Promise<void> {
 	return new Promise((resolve) => clock.setTimer(durationMs, resolve));
 }
 
@@ -43,14 +43,14 @@ export async function waitUntil(
 	condition: () => boolean | Promise<boolean>,
 ): Promise<number> {
 	const getElapsedSeconds = startStopwatch(simulation);
-	while (!(await condition())) await sleep(simulation, POLLING_INTERVAL_MS);
+	while (!(await condition())) await waitForDuration(simulation, POLLING_INTERVAL_MS);
 	return getElapsedSeconds();
 }
 
 /** Call it as the poll opens. The result is never less than the casting period. */
 export async function measureTallyP95Seconds(simulation: Simulation): Promise<number> {
 	const getElapsedSeconds = startStopwatch(simulation);
-	await sleep(simulation, CASTING_PERIOD_MS);
+	await waitForDuration(simulation, CASTING_PERIOD_MS);
 	await waitUntil(
 		simulation,
 		() => (simulation.getTally()?.voterCount ?? 0) >= 0.95 * simulation.castVotes.size,
