@@ -7,6 +7,8 @@ import type { UpstreamQueue } from './UpstreamQueue';
 
 export const INITIAL_RETRY_DELAY_MS = 10_000;
 const MAX_RETRY_DELAY_MS = 80_000;
+/** When congestion ends, forwarders repeat most lost votes, and a retry would only duplicate them. */
+export const REQUEUE_PERIOD_MS = 5_000;
 /** A member can keep the admin congested for good by replaying one vote. */
 export const MAX_CONGESTION_DELAY_MS = 300_000;
 const SINGLE_PATH_ATTEMPT_COUNT = 2;
@@ -44,7 +46,7 @@ export class RetryScheduler {
 
 		if (votes.length === 0 || this.route.isCongested()) return;
 		const dueTimeMs = Array.from(this.retriesByVoteId.values()).reduce(
-			(earliestMs, retry) => Math.min(earliestMs, retry.dueTimeMs),
+			(earliestMs, retry) => Math.min(earliestMs, this.getDueTimeMs(retry)),
 			Infinity,
 		);
 		const delayMs = Math.ceil(dueTimeMs - clock.getMonotonicTimeMs());
@@ -55,14 +57,18 @@ export class RetryScheduler {
 		const { clock, random } = this.context;
 		const timeMs = clock.getMonotonicTimeMs();
 		const retry = this.retriesByVoteId.get(vote.id);
-		const congestionDelayMs = this.route.isCongested() ? MAX_CONGESTION_DELAY_MS : 0;
-		if (retry && retry.dueTimeMs + congestionDelayMs > timeMs) return retry;
+		if (retry && this.getDueTimeMs(retry) > timeMs) return retry;
 
 		const attemptCount = retry?.attemptCount ?? 0;
 		if (attemptCount >= SINGLE_PATH_ATTEMPT_COUNT) this.sendThroughEveryPeer(vote);
 		else if (retry) this.queue.addVote(vote, 0);
 		const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** attemptCount, MAX_RETRY_DELAY_MS);
 		return { attemptCount: attemptCount + 1, dueTimeMs: timeMs + addJitter(delayMs, random) };
+	}
+
+	private getDueTimeMs({ dueTimeMs }: Retry): number {
+		const resumeTimeMs = this.route.getCongestionEndTimeMs() + REQUEUE_PERIOD_MS;
+		return Math.max(dueTimeMs, Math.min(resumeTimeMs, dueTimeMs + MAX_CONGESTION_DELAY_MS));
 	}
 
 	private sendThroughEveryPeer({ envelope: { body } }: VerifiedEvent<'vote'>): void {

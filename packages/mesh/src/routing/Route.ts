@@ -17,6 +17,7 @@ export function getRouteId(adminKey: Hex): number {
 export class Route {
 	readonly id: number;
 	private beaconTimeMs = -Infinity;
+	private congestionEndTimeMs = -Infinity;
 	private sourcePeerId?: string;
 
 	constructor(
@@ -28,9 +29,11 @@ export class Route {
 
 	/** `sourcePeerId` is undefined on the phone of the admin itself. */
 	setBeacon(beacon: VerifiedEvent<'beacon'>, sourcePeerId?: string): void {
+		const timeMs = this.context.clock.getMonotonicTimeMs();
+		if (this.isCongested()) this.congestionEndTimeMs = timeMs;
 		this.beacon = beacon;
 		this.sourcePeerId = sourcePeerId;
-		this.beaconTimeMs = this.context.clock.getMonotonicTimeMs();
+		this.beaconTimeMs = timeMs;
 	}
 
 	getTimeSinceBeaconMs(): number {
@@ -48,6 +51,11 @@ export class Route {
 
 	isCongested(): boolean {
 		return this.beacon.payload.isCongested;
+	}
+
+	/** Infinity while the admin is congested, and -Infinity if it never was. */
+	getCongestionEndTimeMs(): number {
+		return this.isCongested() ? Infinity : this.congestionEndTimeMs;
 	}
 
 	/** Returns undefined once the beacon has expired or the link that delivered it has closed. */

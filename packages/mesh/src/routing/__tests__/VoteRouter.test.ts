@@ -2,7 +2,11 @@ import { TestMesh, type TestPhone } from '../../../test/TestMesh';
 import { MAX_GOSSIP_HOP_COUNT } from '../../gossip/Gossip';
 import { BEACON_INTERVAL_MS } from '../BeaconSender';
 import { RECEIPT_BATCH_DELAY_MS, RECEIPT_BATCH_VOTE_COUNT } from '../ReceiptBatcher';
-import { INITIAL_RETRY_DELAY_MS, MAX_CONGESTION_DELAY_MS } from '../RetryScheduler';
+import {
+	INITIAL_RETRY_DELAY_MS,
+	MAX_CONGESTION_DELAY_MS,
+	REQUEUE_PERIOD_MS,
+} from '../RetryScheduler';
 import { getRouteId, MAX_ROUTED_HOP_COUNT, ROUTE_LIFETIME_MS } from '../Route';
 import { MAX_IN_FLIGHT_VOTE_COUNT } from '../UpstreamQueue';
 
@@ -168,6 +172,24 @@ describe('repair', () => {
 		await network.clock.advanceTime(2 * INITIAL_RETRY_DELAY_MS);
 
 		expect(voter.listSentMessages('routedVote')).toHaveLength(1);
+	});
+
+	it.each([
+		[REQUEUE_PERIOD_MS - 1_000, 0],
+		[REQUEUE_PERIOD_MS + 1_000, 1],
+	])('%i ms after congestion ends has retried %i times', async (delayMs, retryCount) => {
+		const signer = admin.group.getAdmin();
+		const createBeacon = (flags) => signer.createBeacon({ ...flags, isCongested: true });
+		const spy = jest.spyOn(admin.group, 'getAdmin').mockReturnValue({ ...signer, createBeacon });
+		await network.connectPhones(admin, forwarder, voter);
+		forwarder.loseMessages('routedVote');
+		voter.castVote();
+		await network.clock.advanceTime(BEACON_INTERVAL_MS);
+
+		spy.mockRestore();
+		await network.clock.advanceTime(BEACON_INTERVAL_MS + delayMs);
+
+		expect(voter.listSentMessages('routedVote')).toHaveLength(1 + retryCount);
 	});
 
 	it('retries although the congestion never ends', async () => {
