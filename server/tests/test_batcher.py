@@ -13,7 +13,9 @@ async def return_items(_key, items):
 async def test_concurrent_requests_share_one_call():
     batcher = Batcher(return_items)
 
-    results = await asyncio.gather(batcher.submit_request("a", [1]), batcher.submit("a", [2]))
+    results = await asyncio.gather(
+        batcher.submit_request("a", [1]), batcher.submit_request("a", [2])
+    )
 
     assert results == [[1, 2], [1, 2]]
 
@@ -21,7 +23,9 @@ async def test_concurrent_requests_share_one_call():
 async def test_different_keys_share_no_call():
     batcher = Batcher(return_items)
 
-    results = await asyncio.gather(batcher.submit_request("a", [1]), batcher.submit("b", [2]))
+    results = await asyncio.gather(
+        batcher.submit_request("a", [1]), batcher.submit_request("b", [2])
+    )
 
     assert results == [[1], [2]]
 
@@ -33,7 +37,7 @@ async def test_limits_a_call_to_2000_items(item_count, expected_call_sizes):
     batcher = Batcher(return_items)
 
     results = await asyncio.gather(
-        batcher.submit_request("a", [0]), batcher.submit("a", range(item_count))
+        batcher.submit_request("a", [0]), batcher.submit_request("a", range(item_count))
     )
 
     assert [len(items) for items in results] == expected_call_sizes
@@ -66,7 +70,7 @@ async def test_an_error_reaches_every_request_of_the_call():
     batcher = Batcher(raise_error)
 
     results = await asyncio.gather(
-        batcher.submit_request("a"), batcher.submit("a"), return_exceptions=True
+        batcher.submit_request("a"), batcher.submit_request("a"), return_exceptions=True
     )
 
     assert results == [error, error]
