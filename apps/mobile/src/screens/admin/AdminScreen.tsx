@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { CARD_LIST_PROPS } from '../../components/cardListProps';
 import { EmptyState } from '../../components/EmptyState';
 import { EmptyPollsIllustration } from '../../components/illustrations/EmptyPollsIllustration';
 import { layoutStyles } from '../../components/layoutStyles';
@@ -44,6 +45,7 @@ export function AdminScreen({ navigation, route }: HubTabScreenProps<'Admin'>): 
 
 	return (
 		<FlatList
+			{...CARD_LIST_PROPS}
 			data={agenda}
 			renderItem={renderItem}
 			contentContainerStyle={layoutStyles.tabContent}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Button } from '../../components/Button';
+import { CARD_LIST_PROPS } from '../../components/cardListProps';
 import { EmptyState } from '../../components/EmptyState';
 import { EmptyPollsIllustration } from '../../components/illustrations/EmptyPollsIllustration';
 import { layoutStyles } from '../../components/layoutStyles';
@@ -34,6 +35,7 @@ export function PollsScreen({ navigation, route }: HubTabScreenProps<'Polls'>): 
 
 	return (
 		<FlatList
+			{...CARD_LIST_PROPS}
 			data={items}
 			renderItem={({ item }) =>
 				'status' in item ? (
