@@ -9,7 +9,7 @@ from tests.support.envelopes import create_id, create_receipt, create_votes
 
 
 @pytest.fixture
-def outsider(server, group):
+def unauthorized_client(server, group):
     """A client that knows the group's id and has the valid token of another group."""
     client = GroupClient(server)
     client.id = group.id
@@ -21,52 +21,52 @@ def test_derives_the_group_id_from_the_hash_of_the_token():
     assert derive_group_id(bytes(32)) == UUID("66687aad-f862-8d77-ac8f-c18b8e9f8e20")
 
 
-async def test_a_wrong_token_reads_no_events(group, outsider):
+async def test_a_wrong_token_reads_no_events(group, unauthorized_client):
     await group.store_events(create_votes(1))
 
-    response = await outsider.send_request("GET", "/events")
+    response = await unauthorized_client.send_request("GET", "/events")
 
     assert response.status_code == 401
 
 
-async def test_a_wrong_token_writes_no_events(group, outsider):
-    response = await outsider.post_events(create_votes(1))
+async def test_a_wrong_token_writes_no_events(group, unauthorized_client):
+    response = await unauthorized_client.post_events(create_votes(1))
 
     assert response.status_code == 401
     assert await group.get_all_events() == []
 
 
-async def test_a_wrong_token_reads_no_receipts(group, outsider):
+async def test_a_wrong_token_reads_no_receipts(group, unauthorized_client):
     vote_id = create_id()
     await group.store_events([create_receipt(vote_id)])
 
-    response = await outsider.query_receipts([vote_id])
+    response = await unauthorized_client.query_receipts([vote_id])
 
     assert response.status_code == 401
 
 
-async def test_a_wrong_token_reads_no_icon(group, outsider):
+async def test_a_wrong_token_reads_no_icon(group, unauthorized_client):
     icon = os.urandom(100)
     await group.put_icon(icon)
 
-    response = await outsider.get_icon(hash_icon(icon))
+    response = await unauthorized_client.get_icon(hash_icon(icon))
 
     assert response.status_code == 401
 
 
-async def test_a_wrong_token_writes_no_icon(group, outsider):
+async def test_a_wrong_token_writes_no_icon(group, unauthorized_client):
     icon = os.urandom(100)
 
-    response = await outsider.put_icon(icon)
+    response = await unauthorized_client.put_icon(icon)
 
     assert response.status_code == 401
     assert (await group.get_icon(hash_icon(icon))).status_code == 404
 
 
-async def test_a_wrong_token_receives_only_an_error_on_the_socket(group, outsider):
+async def test_a_wrong_token_receives_only_an_error_on_the_socket(group, unauthorized_client):
     await group.store_events(create_votes(1))
 
-    async with outsider.open_subscription() as socket:
+    async with unauthorized_client.open_subscription() as socket:
         assert (await socket.receive_message())["error"]["code"] == "unauthorized"
         assert await socket.receive_close_code() == 4401
 
