@@ -41,9 +41,9 @@ export class GroupSession {
 		readonly context: GroupContext,
 		readonly controlLog: ControlLog,
 	) {
-		this.pollClocks = new PollClocks(context);
-		this.recentPolls = new RecentPolls(context);
 		this.votes = new VoteStore(context);
+		this.pollClocks = new PollClocks(context, this.votes);
+		this.recentPolls = new RecentPolls(context);
 		this.ownVotes = new OwnVoteTracker(context, this.recentPolls);
 		this.unroutedVotes = new UnroutedVoteQueue(context);
 		this.drafts = new DraftStore(context);

@@ -37,7 +37,7 @@ export async function closePoll(
 ): Promise<void> {
 	const poll = context.requirePoll(pollId);
 	if (poll.closedAt !== null) return;
-	const timestamp = pollClocks.getClosingTime(poll);
+	const timestamp = await pollClocks.getClosingTime(poll);
 	await receiver.storeOwnControlEvents([
 		context.createAdminEvent('poll.state', { pollId, status: 'closed', timestamp }),
 	]);
