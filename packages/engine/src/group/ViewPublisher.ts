@@ -57,7 +57,7 @@ export class ViewPublisher {
 
 	/** A geofenced poll is hidden until its geofence arrives, or it could be answered from anywhere. */
 	isPollVisible({ definition }: Poll): boolean {
-		return (definition.geofenceVersion ?? 0) <= (this.context.state.getSettings()?.version ?? 0);
+		return (definition.geofenceVersion ?? 0) <= this.context.state.getGeofenceVersion();
 	}
 
 	private listVisiblePolls(): Poll[] {

@@ -1,4 +1,5 @@
 import {
+	type EditableSetting,
 	findGeofenceError,
 	type Geofence,
 	type GroupSettings,
@@ -6,36 +7,52 @@ import {
 	parseMemberCode,
 } from '@hallvote/protocol';
 import { EngineError } from '../api/EngineError';
+import type { GroupContext } from '../group/GroupContext';
 import type { GroupSession } from '../group/GroupSession';
 
-export function updateSettings(
-	{ context, receiver }: GroupSession,
-	changes: Partial<Pick<GroupSettings, 'geofence' | 'iconHash'>>,
-): Promise<void> {
-	const settings = context.state.getSettings() ?? {
-		version: 0,
+function createInitialSettings(context: GroupContext): GroupSettings {
+	return {
+		version: 1,
 		name: context.getName(),
 		createdAt: context.membership.joinedAt,
 		geofence: null,
 		iconHash: null,
 	};
+}
+
+export function storeInitialSettings(
+	{ context, receiver }: GroupSession,
+	iconHash: Hex | null,
+): Promise<void> {
+	return receiver.storeOwnControlEvents([
+		context.createAdminEvent('group.update', { ...createInitialSettings(context), iconHash }),
+	]);
+}
+
+function changeSetting<Setting extends EditableSetting>(
+	{ context, receiver }: GroupSession,
+	setting: Setting,
+	value: GroupSettings[Setting],
+): Promise<void> {
+	const settings = context.state.getSettings() ?? createInitialSettings(context);
 	return receiver.storeOwnControlEvents([
 		context.createAdminEvent('group.update', {
 			...settings,
-			...changes,
+			[setting]: value,
 			version: settings.version + 1,
+			changedSetting: setting,
 		}),
 	]);
 }
 
 export async function setGroupIcon(session: GroupSession, icon: Uint8Array | null): Promise<void> {
-	await updateSettings(session, { iconHash: icon && (await session.icon.storeImage(icon)) });
+	await changeSetting(session, 'iconHash', icon && (await session.icon.storeImage(icon)));
 }
 
 export async function setGeofence(session: GroupSession, geofence: Geofence | null): Promise<void> {
 	const error = geofence && findGeofenceError(geofence);
 	if (error) throw new EngineError('geofenceInvalid', `geofence is invalid: ${error}`);
-	await updateSettings(session, { geofence });
+	await changeSetting(session, 'geofence', geofence);
 }
 
 /** Returns the key in `memberCode`, if it belongs to a member who can be made an admin. */

@@ -19,7 +19,7 @@ import type { GroupRegistry } from '../group/GroupRegistry';
 import type { GroupSession } from '../group/GroupSession';
 import type { OwnCredential } from '../storage/Keychain';
 import { verifyCredential } from './credentials';
-import { updateSettings } from './groupSettings';
+import { storeInitialSettings } from './groupSettings';
 
 interface NewMembership {
 	invite: Invite;
@@ -79,7 +79,7 @@ export async function createGroup(
 	const invite = { ...parameters, groupId, name, credential: null };
 	await addMembership(groups, { invite, adminKeyPair, credential: null }, async (session) => {
 		const iconHash = options.icon ? await session.icon.storeImage(options.icon) : null;
-		await updateSettings(session, { iconHash });
+		await storeInitialSettings(session, iconHash);
 	});
 	return groupId;
 }

@@ -19,7 +19,7 @@ export async function openPoll(
 	const upsertEvent = context.createAdminEvent('poll.upsert', {
 		...selectPollContent(content),
 		salt: draftId,
-		geofenceVersion: content.isGeofenced ? (state.getSettings()?.version ?? 0) : null,
+		geofenceVersion: content.isGeofenced ? state.getGeofenceVersion() : null,
 		credentialPolicy: content.requiresCredential ? state.getCredentialPolicy() : null,
 	});
 	const pollId = computePollId(upsertEvent);

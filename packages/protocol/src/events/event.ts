@@ -35,13 +35,19 @@ export interface GroupSettings {
 	iconHash: Hex | null;
 }
 
+/** The settings that an admin can change after the group is created. */
+export const EDITABLE_SETTINGS = ['geofence', 'iconHash'] as const;
+
+export type EditableSetting = (typeof EDITABLE_SETTINGS)[number];
+
 export interface BeaconFlags {
 	isCongested: boolean;
 	isLargeGroup: boolean;
 }
 
 export interface EventPayloads {
-	'group.update': GroupSettings;
+	/** With `changedSetting`, only that setting applies. Without it, all of them do. */
+	'group.update': GroupSettings & { changedSetting?: EditableSetting };
 	'admin.add': { adminKey: Hex; timestamp: number };
 	/** The salt keeps two batches of equal size from being one event. */
 	'credential.update': { issuedCount: number; voidedKeyPrefixes: Hex[]; salt: Hex };

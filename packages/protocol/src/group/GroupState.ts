@@ -5,6 +5,7 @@ import { computePollId } from '../events/payloadEncoding';
 import type { CredentialPolicy } from '../identity/voterCredential';
 import type { Poll } from '../polls/poll';
 import { type PollEvent, PollState } from './PollState';
+import { SettingsState } from './SettingsState';
 
 interface CoAdmin {
 	adminKey: Hex;
@@ -20,7 +21,7 @@ export function getEventPollId(event: PollEvent): string {
 
 /** The state that a set of control events defines. It does not depend on their order. */
 export class GroupState {
-	private settingsEvent?: SignedEvent<'group.update'>;
+	private readonly settingsState = new SettingsState();
 	private readonly adminEvents: SignedEvent<'admin.add'>[] = [];
 	private readonly coAdmins = new Map<Hex, CoAdmin>();
 	private readonly pollStates = new Map<string, PollState>();
@@ -44,7 +45,7 @@ export class GroupState {
 		this.appliedSignatures.add(event.signature);
 		switch (event.type) {
 			case 'group.update':
-				return this.applyGroupUpdate(event);
+				return this.settingsState.applyEvent(event);
 			case 'admin.add':
 				return this.applyAdminAdd(event);
 			case 'credential.update':
@@ -67,7 +68,12 @@ export class GroupState {
 	}
 
 	getSettings(): GroupSettings | undefined {
-		return this.settingsEvent?.payload;
+		return this.settingsState.getSettings();
+	}
+
+	/** The version of the `group.update` that set or cleared the geofence, or 0 if none has arrived. */
+	getGeofenceVersion(): number {
+		return this.settingsState.getGeofenceVersion();
 	}
 
 	getPoll(pollId: string): Poll | undefined {
@@ -97,14 +103,6 @@ export class GroupState {
 			...this.adminEvents,
 			...pollIds.flatMap((pollId) => this.pollStates.get(pollId)?.listEffectiveEvents() ?? []),
 		];
-	}
-
-	private applyGroupUpdate(event: SignedEvent<'group.update'>): void {
-		const current = this.settingsEvent ?? event;
-		const order =
-			current.payload.version - event.payload.version ||
-			compareStrings(event.signature, current.signature);
-		if (order <= 0) this.settingsEvent = event;
 	}
 
 	private applyAdminAdd(event: SignedEvent<'admin.add'>): void {

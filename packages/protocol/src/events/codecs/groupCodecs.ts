@@ -21,6 +21,7 @@ import {
 	MAX_GROUP_NAME_LENGTH,
 	MAX_VOIDED_CREDENTIAL_COUNT,
 } from '../../limits';
+import { EDITABLE_SETTINGS } from '../event';
 import type { PayloadCodec } from './PayloadCodec';
 
 export const voidedKeyPrefixesSchema = createHexListSchema(
@@ -59,12 +60,13 @@ function toGeofenceFields(geofence: Geofence): unknown[] {
 }
 
 export const groupUpdateCodec: PayloadCodec<'group.update'> = {
-	toFields: ({ version, name, createdAt, geofence, iconHash }) => [
+	toFields: ({ version, name, createdAt, geofence, iconHash, changedSetting }) => [
 		version,
 		name,
 		createdAt,
 		geofence && toGeofenceFields(geofence),
 		iconHash && fromHex(iconHash),
+		...(changedSetting ? [changedSetting] : []),
 	],
 	schema: v.pipe(
 		v.strictTuple([
@@ -73,13 +75,15 @@ export const groupUpdateCodec: PayloadCodec<'group.update'> = {
 			timestampSchema,
 			v.nullable(geofenceSchema),
 			v.nullable(createHexSchema(SHA256_BYTES)),
+			v.optional(v.picklist(EDITABLE_SETTINGS)),
 		]),
-		v.transform(([version, name, createdAt, geofence, iconHash]) => ({
+		v.transform(([version, name, createdAt, geofence, iconHash, changedSetting]) => ({
 			version,
 			name,
 			createdAt,
 			geofence,
 			iconHash,
+			changedSetting,
 		})),
 	),
 };

@@ -22,13 +22,14 @@ function createResult(admin, voterCount, closedAt = 1) {
 	});
 }
 
-function createSettings(version, name) {
+function createSettings(version, name, change = {}) {
 	return codec.createEvent(creator, 'group.update', {
 		version,
 		name,
 		createdAt: 1,
 		geofence: null,
 		iconHash: null,
+		...change,
 	});
 }
 
@@ -78,11 +79,25 @@ describe.each([
 		expect(state.getSettings().name).toBe('New');
 	});
 
+	it('keep the changes of two different settings that have one version', () => {
+		const geofence = { type: 'circle', center: { latitude: 0, longitude: 0 }, radiusMeters: 100 };
+		const iconHash = 'ab'.repeat(32);
+
+		const state = buildState(
+			createSettings(2, 'Board', { changedSetting: 'geofence', geofence }),
+			createSettings(2, 'Board', { changedSetting: 'iconHash', iconHash }),
+		);
+
+		expect(state.getSettings()).toMatchObject({ geofence, iconHash });
+	});
+
 	it('keep the settings with the lower signature when versions are equal', () => {
 		const [first, second] = [createSettings(1, 'First'), createSettings(1, 'Second')];
 
 		const state = buildState(first, second);
 
-		expect(state.getSettings()).toBe((first.signature < second.signature ? first : second).payload);
+		expect(state.getSettings()).toEqual(
+			(first.signature < second.signature ? first : second).payload,
+		);
 	});
 });
