@@ -28,7 +28,7 @@ export class FakeDevice {
 	locationResult: LocationResult | Promise<LocationResult> = { status: 'noFix' };
 	pickedFile: PickFileResult = { status: 'cancelled' };
 	pickedIcon: Uint8Array | undefined;
-	shareResult: 'shared' | 'cancelled' = 'shared';
+	shareResult: 'shared' | 'cancelled' | Promise<never> = 'shared';
 	clipboardText = '';
 	launchUrl: string | undefined;
 	languageTags = ['en-GB'];

@@ -30,7 +30,7 @@ export interface JoinResult {
 export interface CredentialBatch {
 	/** One `hallvote://join` link per credential. */
 	links: string[];
-	/** Publishes the size of the batch. Call it once the links have been shared. Idempotent. */
+	/** Publishes the size of the batch. Call it before any link leaves the phone. Idempotent. */
 	recordIssuance(): Promise<void>;
 }
 

@@ -17,7 +17,7 @@ import { CredentialSummary } from './CredentialSummary';
 import { IssuanceActions } from './IssuanceActions';
 import { useCredentialIssuer } from './useCredentialIssuer';
 
-const STATUS_TONES = { unshared: 'info', unrecorded: 'error', recorded: 'success' } as const;
+const STATUS_TONES = { unrecorded: 'info', unshared: 'warning', shared: 'success' } as const;
 
 export function CredentialsScreen({
 	navigation,

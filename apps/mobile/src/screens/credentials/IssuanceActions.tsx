@@ -11,24 +11,21 @@ interface IssuanceActionsProps {
 export function IssuanceActions({ issuance, issuer }: IssuanceActionsProps): ReactElement {
 	const { t } = useTranslation(['credentials', 'common']);
 	const shareBatch = (): Promise<void> => issuer.shareBatch(issuance);
+	const shareButton = (
+		<Button icon="share-variant-outline" label={t('share')} onPress={shareBatch} />
+	);
 
 	switch (issuance.status) {
-		case 'unshared':
+		case 'unrecorded':
 			return (
 				<>
-					<Button icon="share-variant-outline" label={t('unshared.share')} onPress={shareBatch} />
+					{shareButton}
 					<Button variant="tonal" label={t('common:discard.confirm')} onPress={issuer.clearBatch} />
 				</>
 			);
-		case 'unrecorded':
-			return (
-				<Button
-					icon="refresh"
-					label={t('common:retry')}
-					onPress={() => issuer.recordBatch(issuance)}
-				/>
-			);
-		case 'recorded':
+		case 'unshared':
+			return shareButton;
+		case 'shared':
 			return (
 				<>
 					<Button label={t('common:done')} onPress={issuer.clearBatch} />
@@ -36,7 +33,7 @@ export function IssuanceActions({ issuance, issuer }: IssuanceActionsProps): Rea
 					<Button
 						variant="tonal"
 						icon="share-variant-outline"
-						label={t('recorded.shareAgain')}
+						label={t('shared.shareAgain')}
 						onPress={shareBatch}
 					/>
 				</>

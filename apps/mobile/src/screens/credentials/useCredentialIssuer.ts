@@ -15,17 +15,16 @@ const SIGNING_FRACTION = 0.4;
 export interface Issuance {
 	batch: CredentialBatch;
 	file: OutputFile;
-	/** `unrecorded`: the PDF has left the phone, but storing the size of the batch failed. */
-	status: 'unshared' | 'unrecorded' | 'recorded';
+	/** `unshared`: the batch is recorded, but sharing its PDF was cancelled or failed. */
+	status: 'unrecorded' | 'unshared' | 'shared';
 }
 
 export interface CredentialIssuer {
 	issuance: Issuance | null;
 	percent: number | null;
 	createBatch(credentialCount: number): Promise<void>;
-	/** Opens the share sheet, and records the batch unless the sheet is cancelled. */
+	/** Records the batch first, because the app can be killed while the share sheet is open. */
 	shareBatch(issuance: Issuance): Promise<void>;
-	recordBatch(issuance: Issuance): Promise<void>;
 	/** Asks first, as leaving the screen does, because the PDF cannot be created again. */
 	clearBatch(): Promise<void>;
 }
@@ -37,21 +36,17 @@ export function useCredentialIssuer(groupId: string, groupName: string): Credent
 	const { percent, runTask } = useProgressTask();
 	const [issuance, setIssuance] = useState<Issuance | null>(null);
 	const confirm = useConfirmation();
-	const exitConfirmation = t(`${issuance?.status ?? 'unshared'}.exit`, { returnObjects: true });
+	const exitConfirmation = t(`${issuance?.status ?? 'unrecorded'}.exit`, { returnObjects: true });
 	useRemovalConfirmation(percent !== null || issuance !== null, exitConfirmation);
 
-	async function recordBatch({ batch, file }: Issuance): Promise<void> {
+	async function shareBatch({ batch, file, status }: Issuance): Promise<void> {
+		await batch.recordIssuance();
+		let isShared = status === 'shared';
 		try {
-			await batch.recordIssuance();
-			setIssuance({ batch, file, status: 'recorded' });
-		} catch (error) {
-			setIssuance({ batch, file, status: 'unrecorded' });
-			throw error;
+			if ((await sharing.shareFile(file)) === 'shared') isShared = true;
+		} finally {
+			setIssuance({ batch, file, status: isShared ? 'shared' : 'unshared' });
 		}
-	}
-
-	async function shareBatch(current: Issuance): Promise<void> {
-		if ((await sharing.shareFile(current.file)) === 'shared') await recordBatch(current);
 	}
 
 	async function createBatch(credentialCount: number): Promise<void> {
@@ -63,7 +58,7 @@ export function useCredentialIssuer(groupId: string, groupName: string): Credent
 				{ groupName, links: batch.links, fontBytes, labels: t('slip', { returnObjects: true }) },
 				createSubtask(task, SIGNING_FRACTION, 1),
 			);
-			return { batch, file, status: 'unshared' };
+			return { batch, file, status: 'unrecorded' };
 		});
 		if (created) setIssuance(created);
 	}
@@ -72,5 +67,5 @@ export function useCredentialIssuer(groupId: string, groupName: string): Credent
 		if (await confirm(exitConfirmation)) setIssuance(null);
 	}
 
-	return { issuance, percent, createBatch, shareBatch, recordBatch, clearBatch };
+	return { issuance, percent, createBatch, shareBatch, clearBatch };
 }

@@ -22,28 +22,29 @@ export const credentials = {
 		scan: 'Scanning it joins the group and lets that phone vote.',
 		void: 'Void the leftovers before the first poll.',
 	},
-	unshared: {
+	share: 'Share PDF',
+	unrecorded: {
 		title_one: '{{count, number}} pass is ready to print',
 		title_other: '{{count, number}} passes are ready to print',
-		message: 'Passes count once you share the PDF.',
-		share: 'Share PDF',
+		message: 'Passes count once you tap Share PDF.',
 		exit: {
 			title: 'Discard these passes?',
 			message: 'They haven’t been shared, and this phone keeps no copy.',
 			confirmLabel: 'Discard passes',
 		},
 	},
-	unrecorded: {
-		title_one: '{{count, number}} shared pass isn’t recorded',
-		title_other: '{{count, number}} shared passes aren’t recorded',
-		message: 'Free some space and try again before you hand any out.',
+	unshared: {
+		title_one: '{{count, number}} pass added, but not shared',
+		title_other: '{{count, number}} passes added, but not shared',
+		message: 'Share the PDF before you leave. This phone keeps no copy.',
 		exit: {
-			title: 'Leave without recording them?',
-			message: 'Then delete the PDF and destroy any slips printed from it.',
+			title: 'Leave without the PDF?',
+			message:
+				'These passes stay in the total, and you can’t hand them out or void them without it.',
 			confirmLabel: 'Leave',
 		},
 	},
-	recorded: {
+	shared: {
 		title_one: '{{count, number}} pass added',
 		title_other: '{{count, number}} passes added',
 		message: 'Check the printout before you tap Done.',

@@ -27,28 +27,28 @@ export const credentials: Translation<typeof english> = {
 		scan: 'Al escanearlo, su teléfono se une al grupo y puede votar.',
 		void: 'Anula los sobrantes antes de la primera votación.',
 	},
-	unshared: {
+	share: 'Compartir PDF',
+	unrecorded: {
 		title_one: '{{count, number}} pase listo para imprimir',
 		title_other: '{{count, number}} pases listos para imprimir',
-		message: 'Al compartir el PDF, sus pases se añaden al grupo.',
-		share: 'Compartir PDF',
+		message: 'Al tocar Compartir PDF, los pases se añaden al grupo.',
 		exit: {
 			title: '¿Descartar estos pases?',
 			message: 'No se han compartido, y este teléfono no guarda copia.',
 			confirmLabel: 'Descartar pases',
 		},
 	},
-	unrecorded: {
-		title_one: '{{count, number}} pase compartido sin registrar',
-		title_other: '{{count, number}} pases compartidos sin registrar',
-		message: 'Libera espacio y vuelve a intentarlo antes de repartir ninguno.',
+	unshared: {
+		title_one: '{{count, number}} pase añadido, pero sin compartir',
+		title_other: '{{count, number}} pases añadidos, pero sin compartir',
+		message: 'Comparte el PDF antes de salir. Este teléfono no guarda copia.',
 		exit: {
-			title: '¿Salir sin registrarlos?',
-			message: 'Si sales, borra el PDF y destruye los pases que hayas impreso.',
+			title: '¿Salir sin el PDF?',
+			message: 'Estos pases seguirán en el total, y sin el PDF no podrás repartirlos ni anularlos.',
 			confirmLabel: 'Salir',
 		},
 	},
-	recorded: {
+	shared: {
 		title_one: '{{count, number}} pase añadido',
 		title_other: '{{count, number}} pases añadidos',
 		message: 'Revisa la impresión antes de tocar Listo.',

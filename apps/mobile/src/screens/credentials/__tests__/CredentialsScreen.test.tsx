@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { launchInAdminTool } from '../../../../test/adminScenarios';
 import { createAdminScenario, issueCredentials } from '../../../../test/scenarios';
 
@@ -24,11 +24,21 @@ describe('a batch of credentials', () => {
 		expect(getCredentials(room).validCount).toBe(3);
 	});
 
-	it('is not recorded when the share sheet is cancelled', async () => {
-		const { app, room } = await createBatch();
-		app.device.shareResult = 'cancelled';
-
+	it('is recorded when the app stops while the share sheet is open', async () => {
+		const { app, phone, room } = await createBatch();
+		app.device.shareResult = new Promise(() => {});
 		await app.press('Share PDF');
+
+		await act(() => phone.restart());
+
+		expect(getCredentials(room)).toMatchObject({ validCount: 3 });
+	});
+
+	it('is not recorded when it is discarded before sharing', async () => {
+		const { app, room } = await createBatch();
+
+		await app.press('Discard');
+		await app.press('Discard passes');
 
 		expect(getCredentials(room)).toBeNull();
 	});
@@ -53,25 +63,44 @@ describe('a batch of credentials', () => {
 		expect(getCredentials(room).validCount).toBe(3);
 	});
 
+	it('is not shared when it cannot be recorded', async () => {
+		const { app, phone } = await createBatch();
+		phone.storage.shouldFailWrites = true;
+
+		await app.press('Share PDF');
+
+		expect(app.device.sharedFiles).toEqual([]);
+	});
+
 	it('is recorded by a retry after storage failed', async () => {
 		const { app, phone, room } = await createBatch();
 		phone.storage.shouldFailWrites = true;
 		await app.press('Share PDF');
 		phone.storage.shouldFailWrites = false;
 
-		await app.press('Try again');
+		await app.press('Share PDF');
 
 		expect(getCredentials(room).validCount).toBe(3);
 	});
 
-	it('is not left unrecorded without a warning', async () => {
-		const { app, phone } = await createBatch();
-		phone.storage.shouldFailWrites = true;
+	it('is not left without a warning after a cancelled share', async () => {
+		const { app } = await createBatch();
+		app.device.shareResult = 'cancelled';
 		await app.press('Share PDF');
 
 		await app.pressHardwareBack();
 
-		expect(screen.getByText('Leave without recording them?')).toBeOnTheScreen();
+		expect(screen.getByText('Leave without the PDF?')).toBeOnTheScreen();
+	});
+
+	it('stays shared when a second share is cancelled', async () => {
+		const { app } = await createBatch();
+		await app.press('Share PDF');
+		app.device.shareResult = 'cancelled';
+
+		await app.press('Share the PDF again');
+
+		expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
 	});
 
 	it('adds to the earlier batches', async () => {
