@@ -19,6 +19,7 @@ export class ViewRecorder {
 	readonly chatMessages: ChatMessageView[] = [];
 	readonly announcedPollIds: string[] = [];
 	isMeetingActive = false;
+	credentialVoidingCount = 0;
 	storageFailureCount = 0;
 
 	constructor(engine: Engine) {
@@ -50,6 +51,9 @@ export class ViewRecorder {
 				break;
 			case 'pollOpened':
 				this.announcedPollIds.push(update.pollId);
+				break;
+			case 'ownCredentialVoided':
+				this.credentialVoidingCount++;
 				break;
 			case 'meetingChanged':
 				this.isMeetingActive = update.isActive;

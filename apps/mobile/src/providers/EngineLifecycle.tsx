@@ -8,7 +8,7 @@ import { useSnackbar } from './SnackbarProvider';
 
 /** Connects the engine to the app state and the background task. It outlives a crashed screen. */
 export function EngineLifecycle(): null {
-	const { t } = useTranslation(['common', 'errors']);
+	const { t } = useTranslation(['common', 'errors', 'join']);
 	const engine = useEngine();
 	const { background, environment } = useServices();
 	const { showMessage } = useSnackbar();
@@ -17,6 +17,7 @@ export function EngineLifecycle(): null {
 
 	useEngineUpdates((update) => {
 		if (update.type === 'meetingChanged') setIsMeetingActive(update.isActive);
+		if (update.type === 'ownCredentialVoided') showMessage(t('join:credentialVoided'));
 		if (update.type === 'storageFailed') showMessage(t('errors:storageFailed'));
 	});
 

@@ -181,6 +181,51 @@ describe('a voided credential', () => {
 	});
 });
 
+describe('scanning a voided credential', () => {
+	async function voidFirstCredential() {
+		await admin.engine.voidCredential(room.groupId, batch.links[0]);
+		await room.waitForDelivery();
+	}
+
+	it('reports it as voided on the phone that already holds it', async () => {
+		const member = await room.addMember(batch.links[0]);
+		await voidFirstCredential();
+
+		const { outcome } = await member.engine.joinGroup(batch.links[0]);
+
+		expect(outcome).toBe('credentialVoided');
+	});
+
+	it('reports it once on a phone that joins with it, when the voiding arrives', async () => {
+		await voidFirstCredential();
+		await admin.engine.voidCredential(room.groupId, batch.links[1]);
+
+		const member = await room.addMember(batch.links[0]);
+
+		expect(member.views.credentialVoidingCount).toBe(1);
+	});
+
+	it('still allows a vote in a poll that was already open', async () => {
+		const guest = await room.addMember();
+		const pollId = await room.openPoll();
+		await voidFirstCredential();
+
+		await guest.engine.joinGroup(batch.links[0]);
+
+		expect(guest.views.polls.get(pollId).eligibility).toBe('eligible');
+	});
+
+	it('does not replace a valid credential', async () => {
+		const member = await room.addMember(batch.links[1]);
+		await voidFirstCredential();
+		const pollId = await room.openPoll();
+
+		await member.engine.joinGroup(batch.links[0], { replaceCredential: true });
+
+		expect(member.views.polls.get(pollId).eligibility).toBe('eligible');
+	});
+});
+
 it('does not replace a held credential without confirmation', async () => {
 	const member = await room.addMember(batch.links[0]);
 

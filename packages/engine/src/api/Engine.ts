@@ -23,7 +23,7 @@ export interface CreateGroupOptions {
 
 export interface JoinResult {
 	groupId: string;
-	outcome: 'joined' | 'alreadyJoined' | 'credentialAdded';
+	outcome: 'joined' | 'alreadyJoined' | 'credentialAdded' | 'credentialVoided';
 }
 
 /** Credentials that exist only in memory, and do not count toward turnout until they are recorded. */
@@ -50,7 +50,8 @@ export interface Engine {
 	createGroup(options: CreateGroupOptions): Promise<string>;
 	/**
 	 * Takes an invite or a voter credential link. If this phone holds a different credential, fails
-	 * with `credentialAlreadyHeld` unless `replaceCredential` is set.
+	 * with `credentialAlreadyHeld` unless `replaceCredential` is set. A credential that is known to be
+	 * voided never replaces another.
 	 */
 	joinGroup(link: string, options?: { replaceCredential: boolean }): Promise<JoinResult>;
 	leaveGroup(groupId: string): Promise<void>;

@@ -129,6 +129,8 @@ export type EngineUpdate =
 	| { type: 'connectivityChanged'; connectivity: ConnectivityView }
 	/** Once per poll, after its `pollChanged`, when another admin's open poll first arrives. */
 	| { type: 'pollOpened'; groupId: string; pollId: string }
+	/** The credential that this phone holds is now known to be voided. */
+	| { type: 'ownCredentialVoided' }
 	/** The engine keeps no chat history. */
 	| { type: 'chatMessageAdded'; message: ChatMessageView }
 	/** While a meeting is active, the mesh and the relay keep running in the background. */

@@ -11,6 +11,7 @@ const POLL_ANNOUNCEMENT_DELAY_MS = 400;
 /** Keeps the group view and the poll views current. */
 export class ViewPublisher {
 	private readonly publishedPollIds: Set<string>;
+	private wasOwnCredentialVoided: boolean;
 
 	constructor(
 		private readonly context: GroupContext,
@@ -18,6 +19,7 @@ export class ViewPublisher {
 		private readonly icon: GroupIcon,
 	) {
 		this.publishedPollIds = new Set(this.listVisiblePolls().map((poll) => poll.id));
+		this.wasOwnCredentialVoided = this.isOwnCredentialVoided();
 	}
 
 	start(): void {
@@ -71,6 +73,23 @@ export class ViewPublisher {
 				poll.definition.credentialPolicy !== null && poll.closedAt === null;
 			if (dependsOnCredential || !this.publishedPollIds.has(poll.id)) this.publishPoll(poll);
 		}
+		this.announceVoidedCredential();
+	}
+
+	private isOwnCredentialVoided(): boolean {
+		const { credential } = this.context.secrets;
+		return (
+			credential !== null && this.context.state.isCredentialVoided(credential.keyPair.publicKey)
+		);
+	}
+
+	/** A phone that joins with a voided credential receives the voiding only afterwards. */
+	private announceVoidedCredential(): void {
+		const isVoided = this.isOwnCredentialVoided();
+		if (isVoided && !this.wasOwnCredentialVoided) {
+			this.context.emitUpdate({ type: 'ownCredentialVoided' });
+		}
+		this.wasOwnCredentialVoided = isVoided;
 	}
 
 	private publishPoll(poll: Poll): void {

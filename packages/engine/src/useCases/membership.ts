@@ -118,6 +118,11 @@ export async function joinGroup(
 	}
 
 	const heldCredential = context.secrets.credential;
+	if (credential && context.state.isCredentialVoided(credential.keyPair.publicKey)) {
+		// It is still valid in the polls that opened before it was voided.
+		if (!heldCredential) await addCredential(groups, context, credential);
+		return { groupId, outcome: 'credentialVoided' };
+	}
 	if (!credential || credential.signature === heldCredential?.signature) {
 		return { groupId, outcome: 'alreadyJoined' };
 	}

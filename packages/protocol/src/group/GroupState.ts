@@ -2,7 +2,7 @@ import type { Hex } from '../encoding/bytes';
 import { compareStrings } from '../encoding/text';
 import type { ControlEventType, GroupSettings, SignedEvent } from '../events/event';
 import { computePollId } from '../events/payloadEncoding';
-import type { CredentialPolicy } from '../identity/voterCredential';
+import { type CredentialPolicy, getVoidedKeyPrefix } from '../identity/voterCredential';
 import type { Poll } from '../polls/poll';
 import { type PollEvent, PollState } from './PollState';
 import { SettingsState } from './SettingsState';
@@ -95,6 +95,11 @@ export class GroupState {
 			issuerKeys: Array.from(this.issuerKeys).sort(),
 			voidedKeyPrefixes: Array.from(this.voidedKeyPrefixes).sort(),
 		};
+	}
+
+	/** A poll that opened before the voiding still accepts the credential. */
+	isCredentialVoided(voterKey: Hex): boolean {
+		return this.voidedKeyPrefixes.has(getVoidedKeyPrefix(voterKey));
 	}
 
 	/** The events that prove the wording, close and result of `pollIds`, in dependency order. */

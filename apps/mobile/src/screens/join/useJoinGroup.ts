@@ -34,7 +34,9 @@ export function useJoinGroup(): (invite: Invite) => Promise<boolean> {
 	return async (invite) => {
 		const result = await joinOrReplaceCredential(formatInviteLink(invite));
 		if (!result) return false;
-		if (result.outcome === 'alreadyJoined') {
+		if (result.outcome === 'credentialVoided') {
+			showMessage(t('credentialVoided'));
+		} else if (result.outcome === 'alreadyJoined') {
 			showMessage(t(invite.credential ? 'credentialAlreadyAdded' : 'alreadyJoined'));
 		} else if (invite.credential) {
 			showMessage(t('credentialAdded'));

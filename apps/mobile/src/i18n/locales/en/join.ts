@@ -16,6 +16,7 @@ export const join = {
 	alreadyJoined: 'You’re already in this group.',
 	credentialAdded: 'Voter pass added. Keep the slip private.',
 	credentialAlreadyAdded: 'This voter pass is already on this phone.',
+	credentialVoided: 'The voter pass you scanned is void. Ask an admin for another.',
 	replace: {
 		title: 'Replace your voter pass?',
 		message:

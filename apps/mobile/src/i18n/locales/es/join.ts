@@ -19,6 +19,7 @@ export const join: Translation<typeof english> = {
 	alreadyJoined: 'Ya estás en este grupo.',
 	credentialAdded: 'Pase de votante añadido. No se lo enseñes a nadie.',
 	credentialAlreadyAdded: 'Este pase de votante ya está en este teléfono.',
+	credentialVoided: 'El pase de votante que escaneaste está anulado. Pide otro a un administrador.',
 	replace: {
 		title: '¿Sustituir tu pase de votante?',
 		message:

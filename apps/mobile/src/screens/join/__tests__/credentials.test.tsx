@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { createMemberScenario, issueCredentials, launchInPoll } from '../../../../test/scenarios';
 
+const VOID_MESSAGE = 'The voter pass you scanned is void. Ask an admin for another.';
+
 /** A guest has opened the scanner from a poll that requires a credential. */
 async function launchCredentialScanner() {
 	const { room, app } = await createMemberScenario();
@@ -35,6 +37,26 @@ describe('voter credential', () => {
 		await app.scanCode(voidedLink);
 
 		expect(screen.getByText('Your voter pass is void')).toBeOnTheScreen();
+	});
+
+	it('does not announce a voided credential as added', async () => {
+		const { app, voidedLink } = await launchCredentialScanner();
+
+		await app.scanCode(voidedLink);
+
+		expect(screen.getByText(VOID_MESSAGE)).toBeOnTheScreen();
+	});
+
+	it('announces that the held credential is void when its voiding arrives', async () => {
+		const { room, app, validLink } = await launchCredentialScanner();
+		await app.scanCode(validLink);
+
+		await act(async () => {
+			await room.admin.engine.voidCredential(room.groupId, validLink);
+			await room.waitForDelivery();
+		});
+
+		expect(screen.getByText(VOID_MESSAGE)).toBeOnTheScreen();
 	});
 
 	it('says that a credential is too new if its issuer had issued none at opening', async () => {
