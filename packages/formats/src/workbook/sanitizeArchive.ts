@@ -1,11 +1,14 @@
 import { type YieldControl } from '@hallvote/protocol';
-import { strFromU8, strToU8, Unzip, UnzipInflate, zipSync } from 'fflate';
+import { strFromU8, strToU8, Unzip, UnzipInflate } from 'fflate';
 import { concatChunks } from '../concatChunks';
 
 /** DEFLATE expands its input at most about 1,000 times, so this bounds the work of one slice. */
 const COMPRESSED_BYTES_PER_SLICE = 512;
 const XLSX_PART_NAME = /^(?:\[Content_Types\]\.xml|(?:xl|_rels|docProps)[/\\].*\.(?:xml|rels))$/i;
 const HYPERLINK_ELEMENT = /<(?:\w+:)?hyperlink\s/g;
+
+/** The XML parts of an .xlsx file, by name. */
+export type WorkbookParts = Record<string, Uint8Array>;
 
 export class WorkbookTooLargeError extends Error {
 	override readonly name = 'WorkbookTooLargeError';
@@ -49,16 +52,16 @@ function disableHyperlinks(part: Uint8Array): Uint8Array {
 	return xml.includes('hyperlink') ? strToU8(xml.replace(HYPERLINK_ELEMENT, '<ignored ')) : part;
 }
 
-/** Returns an uncompressed archive that SheetJS reads in time proportional to its size. */
+/** Returns parts that SheetJS reads in time proportional to their size. */
 export async function sanitizeArchive(
 	archive: Uint8Array,
 	maxXmlBytes: number,
 	yieldControl: YieldControl,
-): Promise<Uint8Array> {
-	const parts: Record<string, Uint8Array> = {};
+): Promise<WorkbookParts> {
+	const parts: WorkbookParts = {};
 	for (const [partName, chunks] of await inflateParts(archive, maxXmlBytes, yieldControl)) {
 		parts[partName] = disableHyperlinks(concatChunks(chunks));
 		await yieldControl();
 	}
-	return zipSync(parts, { level: 0 });
+	return parts;
 }

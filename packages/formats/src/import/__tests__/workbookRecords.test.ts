@@ -79,6 +79,70 @@ it('rejects a sheet with one row more than the limit', async () => {
 	expect((await importWorkbook(createWorkbook([HEADER, ...rows]))).fileError).toBe('too_many_rows');
 });
 
+describe('a workbook with thousands of rows', () => {
+	const LONG_ROW_COUNT = 2_000;
+
+	function createRows(createRow) {
+		return Array.from({ length: LONG_ROW_COUNT }, (_, index) => createRow(index));
+	}
+
+	/** With shared strings, as Excel saves it. */
+	function createWorkbookWithSheets(...sheets) {
+		const workbook = utils.book_new();
+		for (const rows of sheets) utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows));
+		return new Uint8Array(write(workbook, { type: 'array', bookSST: true }));
+	}
+
+	const shortAgenda = [HEADER, ['Adjourn', 'Yes|No']];
+	const longAgenda = [HEADER, ...createRows((index) => [`Motion ${index}`, 'Yes|No'])];
+	const memberList = createRows((index) => [`Member ${index}`, index]);
+
+	it.each([
+		['on its only sheet', [longAgenda]],
+		['below a title', [[['Annual meeting'], [], ...longAgenda]]],
+		['after a cover sheet', [[['Instructions']], longAgenda]],
+	])('is refused without parsing the last of the polls %s', async (_, sheets) => {
+		// SheetJS throws on this row, because its shared string does not exist.
+		const unreadableRow = '<row><c t="s"><v>999999</v></c></row>';
+		const workbook = replaceSheetXml(
+			createWorkbookWithSheets(...sheets),
+			'</sheetData>',
+			`${unreadableRow}$&`,
+			sheets.length - 1,
+		);
+
+		expect((await importWorkbook(workbook)).fileError).toBe('too_many_rows');
+	});
+
+	it('is imported if they are formatted but empty', async () => {
+		const emptyRows = createRows(
+			(index) => `<row r="${index + 3}"><c r="A${index + 3}" s="0"/></row>`,
+		);
+		const workbook = replaceSheetXml(AGENDA, '</sheetData>', `${emptyRows.join('')}$&`);
+
+		expect(listValidTitles(await importWorkbook(workbook))).toEqual(['Adjourn']);
+	});
+
+	it.each([
+		['hold only spaces', [[...shortAgenda, ...createRows(() => [' '])]]],
+		[
+			'hold formulas with empty results',
+			[[...shortAgenda, ...createRows(() => [{ t: 's', v: '', f: '""' }])]],
+		],
+		['are above the header', [[...memberList, ...shortAgenda]]],
+		['are on an earlier sheet with no header', [memberList, shortAgenda]],
+		['are polls on a later sheet', [shortAgenda, longAgenda]],
+		[
+			'are both above the header and on a later sheet',
+			[[...memberList, ...shortAgenda], longAgenda],
+		],
+	])('is imported if they %s', async (_, sheets) => {
+		const workbook = createWorkbookWithSheets(...sheets);
+
+		expect(listValidTitles(await importWorkbook(workbook))).toEqual(['Adjourn']);
+	});
+});
+
 it.each([
 	['its dimension', /<dimension ref="[^"]*"/, `<dimension ref="${WHOLE_SHEET_RANGE}"`],
 	['a merged cell', '</sheetData>', '$&<mergeCells><mergeCell ref="A2:XFD1048576"/></mergeCells>'],
