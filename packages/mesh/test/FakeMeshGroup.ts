@@ -7,7 +7,6 @@ import {
 	isControlEvent,
 	type KeyPair,
 	type VerifiedEvent,
-	verifyEventSignature,
 } from '@hallvote/protocol';
 import { verifySynchronously } from '@hallvote/protocol/test/synchronousVerifier';
 import { TEST_START_TIME_MS, type TestGroup } from '@hallvote/protocol/test/TestGroup';
@@ -68,13 +67,8 @@ export class FakeMeshGroup implements MeshGroup, EventStore, OwnVotes {
 	}
 
 	async receiveEnvelope(envelope: Envelope): Promise<ReceiveResult> {
-		const { codec } = this.testGroup;
-		const signedEvent = codec.decryptEnvelope(envelope);
-		const isValid =
-			signedEvent && (await verifyEventSignature(verifySynchronously, this.groupId, signedEvent));
-		if (!isValid) return { status: 'rejected', reason: 'invalid' };
-
-		const event = { ...signedEvent, id: codec.computeEventId(signedEvent.signature), envelope };
+		const event = await this.testGroup.codec.verifyEnvelope(verifySynchronously, envelope);
+		if (typeof event === 'string') return { status: 'rejected', reason: event };
 		if (this.state.findMissingDependency(event)) return { status: 'pending' };
 		const isStorable = getLogId(event) !== undefined;
 		if (isStorable && this.events.has(event.id)) return { status: 'duplicate', event };

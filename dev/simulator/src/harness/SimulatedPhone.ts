@@ -1,6 +1,7 @@
 import {
 	createEngine,
 	type Engine,
+	type EngineDependencies,
 	type EngineUpdate,
 	type PollView,
 	type RelayNetwork,
@@ -14,13 +15,13 @@ import {
 	type MeshGroup,
 	type MeshTransport,
 } from '@hallvote/mesh';
-import type { SignatureVerifier, VerifiedEvent } from '@hallvote/protocol';
+import type { VerifiedEvent } from '@hallvote/protocol';
 import type { CreateMesh } from '../baselines/policies';
 import type { SimulatedBleAdapter } from '../radio';
 import type { PhoneOptions } from './Scenario';
 
-export interface PhoneDependencies extends Environment {
-	verifier: SignatureVerifier;
+export interface PhoneDependencies
+	extends Environment, Pick<EngineDependencies, 'verifier' | 'createCodec'> {
 	createMesh: CreateMesh;
 }
 

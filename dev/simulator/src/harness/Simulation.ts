@@ -1,17 +1,27 @@
 import type { PollView } from '@hallvote/engine';
 import { VirtualClock } from '@hallvote/mesh/test/VirtualClock';
-import { type Choice, getOptionId, type Tally, type VerifiedEvent } from '@hallvote/protocol';
+import {
+	type Choice,
+	getOptionId,
+	prepareSigning,
+	type Tally,
+	type VerifiedEvent,
+} from '@hallvote/protocol';
 import { createSeededRandom, type SeededRandom } from '@hallvote/protocol/test/seededRandom';
 import { TEST_START_TIME_MS } from '@hallvote/protocol/test/TestGroup';
 import { createCachingVerifier } from '@hallvote/protocol/test/cachingVerifier';
 import { verifySynchronously } from '@hallvote/protocol/test/synchronousVerifier';
 import { POLICIES } from '../baselines/policies';
 import { RADIO_PROFILES, RadioNetwork, type RadioProfile } from '../radio';
+import { CachingEnvelopeCodec, type EnvelopeCache } from './CachingEnvelopeCodec';
 import { createPhoneOptions } from './hall';
 import { SimulatedPhone } from './SimulatedPhone';
 import type { SimulationOptions } from './SimulationOptions';
 
 const DEFAULT_OPTION_LABELS = ['Yes', 'No'];
+
+/** All phones share one signing table, so a larger one than a phone's pays off. */
+const SIGNING_WINDOW_BITS = 8;
 
 /** One hall: its clock, radio and phones, and the poll that is being held. */
 export class Simulation {
@@ -34,6 +44,7 @@ export class Simulation {
 
 	constructor(readonly options: SimulationOptions) {
 		const { seed } = options;
+		prepareSigning(SIGNING_WINDOW_BITS);
 		this.random = createSeededRandom(`hall ${seed}`);
 		this.profile = RADIO_PROFILES[options.profile];
 		this.network = new RadioNetwork({ clock: this.clock, profile: this.profile, seed });
@@ -97,16 +108,19 @@ export class Simulation {
 		const phoneOptions = createPhoneOptions(this.options, this.random);
 		scenario?.configurePhones?.(phoneOptions, this.random);
 		const verifier = createCachingVerifier(verifySynchronously);
+		const envelopeCache: EnvelopeCache = new Map();
 		const logger = { warn: (message: string) => this.warnings.add(message) };
 
 		return phoneOptions.map((options, index) => {
 			const adapter = this.network.createAdapter(options);
 			options.configureAdapter?.(adapter);
+			const random = createSeededRandom(`phone ${seed} ${index}`);
 			return new SimulatedPhone(options, adapter, {
 				clock: options.wrapClock?.(this.clock) ?? this.clock,
-				random: createSeededRandom(`phone ${seed} ${index}`),
+				random,
 				logger,
 				verifier,
+				createCodec: (keys) => new CachingEnvelopeCodec(keys, random.getBytes, envelopeCache),
 				createMesh: POLICIES[policy].createMesh,
 			});
 		});

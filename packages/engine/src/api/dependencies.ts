@@ -1,5 +1,5 @@
 import type { Environment, Mesh, Unsubscribe } from '@hallvote/mesh';
-import type { SignatureVerifier } from '@hallvote/protocol';
+import type { EnvelopeCodec, GroupKeys, SignatureVerifier } from '@hallvote/protocol';
 
 /** The subset of AsyncStorage that the engine uses. Each call is one transaction. */
 export interface KeyValueStorage {
@@ -33,4 +33,6 @@ export interface EngineDependencies extends Environment {
 	verifier: SignatureVerifier;
 	mesh: Mesh;
 	relayNetwork: RelayNetwork;
+	/** Replaces the default `EnvelopeCodec` of each group. */
+	createCodec?(groupKeys: GroupKeys): EnvelopeCodec;
 }

@@ -4,7 +4,6 @@ import {
 	findVoteError,
 	isControlEvent,
 	type VerifiedEvent,
-	verifyEventSignature,
 } from '@hallvote/protocol';
 import { Mutex } from 'async-mutex';
 import type { ChatChannel } from '../group/ChatChannel';
@@ -86,13 +85,9 @@ export class EventReceiver {
 	}
 
 	private async validateEnvelope(envelope: Envelope, source: EventSource): Promise<ReceiveResult> {
-		const { codec, engine, groupId, state } = this.context;
-		const signedEvent = codec.decryptEnvelope(envelope);
-		if (!signedEvent) return { status: 'rejected', reason: 'malformedEnvelope' };
-		if (!(await verifyEventSignature(engine.verifier, groupId, signedEvent))) {
-			return { status: 'rejected', reason: 'invalidSignature' };
-		}
-		const event = { ...signedEvent, id: codec.computeEventId(signedEvent.signature), envelope };
+		const { codec, engine, state } = this.context;
+		const event = await codec.verifyEnvelope(engine.verifier, envelope);
+		if (typeof event === 'string') return { status: 'rejected', reason: event };
 
 		if (!state.findMissingDependency(event)) return this.acceptEvent(event, source);
 		// The dependency may have arrived first and still be on its way into storage.

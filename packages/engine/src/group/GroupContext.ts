@@ -75,7 +75,8 @@ export class GroupContext {
 	) {
 		this.keys = deriveGroupKeys({ ...membership, inviteKey: secrets.inviteKey });
 		this.groupId = this.keys.groupId;
-		this.codec = new EnvelopeCodec(this.keys, engine.random.getBytes);
+		this.codec =
+			engine.createCodec?.(this.keys) ?? new EnvelopeCodec(this.keys, engine.random.getBytes);
 		this.state = new GroupState(membership.creatorKey);
 		this.scheduler = new Scheduler(engine);
 		this.logHeaders = openTable('logHeader');

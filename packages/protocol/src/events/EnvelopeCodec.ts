@@ -2,15 +2,25 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { KEY_BYTES, type KeyPair, SIGNATURE_BYTES } from '../crypto/keyPair';
 import { decryptBytes, encryptBytes } from '../crypto/secretbox';
+import type { SignatureVerifier } from '../crypto/signatureVerification';
 import { concatBytes, fromHex, type GetRandomBytes, type Hex, toHex } from '../encoding/bytes';
 import { formatUuidV8 } from '../encoding/uuid';
 import type { GroupKeys } from '../identity/groupKeys';
 import { MAX_ENVELOPE_BODY_BYTES } from '../limits';
-import type { Envelope, EventPayloads, EventType, SignedEvent, VerifiedEventOf } from './event';
-import { signEvent } from './eventSignature';
+import type {
+	Envelope,
+	EventPayloads,
+	EventType,
+	SignedEvent,
+	VerifiedEvent,
+	VerifiedEventOf,
+} from './event';
+import { signEvent, verifyEventSignature } from './eventSignature';
 import { decodePayload } from './payloadEncoding';
 
 const PAYLOAD_OFFSET = KEY_BYTES + SIGNATURE_BYTES;
+
+export type EnvelopeError = 'malformedEnvelope' | 'invalidSignature';
 
 /**
  * Converts one group's events to and from envelopes. The plaintext is the author's public key, the
@@ -52,6 +62,19 @@ export class EnvelopeCodec {
 			);
 		}
 		return { type, body };
+	}
+
+	/** Decrypts `envelope` and verifies the signature in it. */
+	async verifyEnvelope(
+		verifier: SignatureVerifier,
+		envelope: Envelope,
+	): Promise<VerifiedEvent | EnvelopeError> {
+		const event = this.decryptEnvelope(envelope);
+		if (!event) return 'malformedEnvelope';
+		const isValid = await verifyEventSignature(verifier, this.groupKeys.groupId, event);
+		return isValid
+			? { ...event, id: this.computeEventId(event.signature), envelope }
+			: 'invalidSignature';
 	}
 
 	/** Does not verify the signature. Returns undefined if `body` does not decrypt and decode. */
