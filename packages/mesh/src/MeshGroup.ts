@@ -1,5 +1,4 @@
-import type { BeaconFlags, Envelope, Hex, VerifiedEvent } from '@hallvote/protocol';
-import type { TransportGroup } from './transport/MeshTransport';
+import type { BeaconFlags, Envelope, GroupKeys, Hex, VerifiedEvent } from '@hallvote/protocol';
 
 export type ReceiveResult =
 	/** Valid and new. A vote or control event is now stored. Beacons and receipts are always new. */
@@ -58,7 +57,7 @@ export interface UnroutedVotes {
 }
 
 /** One group, as the engine presents it to the mesh. */
-export interface MeshGroup extends TransportGroup {
+export interface MeshGroup extends Pick<GroupKeys, 'groupId' | 'linkKey'> {
 	readonly eventStore: EventStore;
 	readonly ownVotes: OwnVotes;
 	readonly unroutedVotes: UnroutedVotes;

@@ -54,13 +54,13 @@ export class MeshNode implements Mesh {
 		if (this.groups.has(group.groupId)) this.removeGroup(group.groupId);
 		this.groups.set(group.groupId, group);
 		if (this.isStarted) this.openSession(group);
-		this.transport.setGroups(Array.from(this.groups.values()));
+		this.updateTransportGroups();
 	}
 
 	removeGroup(groupId: string): void {
 		this.groups.delete(groupId);
 		this.closeSession(groupId);
-		this.transport.setGroups(Array.from(this.groups.values()));
+		this.updateTransportGroups();
 	}
 
 	publishEvent(groupId: string, event: VerifiedEvent): void {
@@ -83,6 +83,16 @@ export class MeshNode implements Mesh {
 	onStatusChange(listener: () => void): Unsubscribe {
 		this.statusListeners.add(listener);
 		return () => this.statusListeners.delete(listener);
+	}
+
+	private updateTransportGroups(): void {
+		this.transport.setGroups(
+			Array.from(this.groups.values(), (group) => ({
+				groupId: group.groupId,
+				linkKey: group.linkKey,
+				isAdmin: () => group.getAdmin() !== undefined,
+			})),
+		);
 	}
 
 	private openSession(group: MeshGroup): void {

@@ -25,6 +25,18 @@ it('keeps its links while beacons flow', async () => {
 	expect(phones.map(({ transport }) => transport.linkReplacementCount)).toEqual([0, 0]);
 });
 
+it('tells the transport when this phone becomes an admin', () => {
+	const phone = network.addPhone();
+	const setGroups = jest.spyOn(phone.transport, 'setGroups');
+	phone.mesh.addGroup(phone.group);
+	const [[transportGroup]] = setGroups.mock.lastCall;
+	expect(transportGroup.isAdmin()).toBe(false);
+
+	phone.group.storeEvent(network.createAdminAddEvent(phone));
+
+	expect(transportGroup.isAdmin()).toBe(true);
+});
+
 it('leaves no timer behind when it stops', async () => {
 	const phones = [network.addAdmin(), ...network.addPhones(2)];
 	await network.connectPhones(...phones);

@@ -6,9 +6,12 @@ import { Link, type LinkListener } from '../link/Link';
 import type { LinkRole } from '../link/membershipProof';
 import type { BleConnection } from '../transport/BleAdapter';
 import {
+	ADMIN_LINK_LIMITS,
 	decideAdmission,
 	hasFreeSlot,
+	type LinkLimits,
 	listEvictionCandidates,
+	MEMBER_LINK_LIMITS,
 	selectDuplicateLink,
 } from './linkPolicy';
 import { selectRandomItem } from './random';
@@ -58,7 +61,10 @@ export class LinkTable {
 	}
 
 	isOutboundLinkNeeded(): boolean {
-		return this.isReplacementRequested || hasFreeSlot('central', this.listEstablishedLinks());
+		return (
+			this.isReplacementRequested ||
+			hasFreeSlot('central', this.listEstablishedLinks(), this.getLimits())
+		);
 	}
 
 	/** A peer's address can differ between its roles, so its `nodeId`, if known, is compared too. */
@@ -90,6 +96,11 @@ export class LinkTable {
 		for (const link of links) link.destroy();
 	}
 
+	private getLimits(): LinkLimits {
+		const isAdmin = this.localNode.groups.some((group) => group.isAdmin?.());
+		return isAdmin ? ADMIN_LINK_LIMITS : MEMBER_LINK_LIMITS;
+	}
+
 	private listOpenLinks(): Link[] {
 		return this.links.filter((link) => link.getState() === 'open');
 	}
@@ -100,7 +111,7 @@ export class LinkTable {
 
 	private decideAdmission(link: Link): Admission {
 		if (link.role === 'central' && this.isReplacementRequested) return 'required';
-		return decideAdmission(link, this.listOpenLinks());
+		return decideAdmission(link, this.listOpenLinks(), this.getLimits());
 	}
 
 	private admitLink(link: Link): void {
@@ -110,7 +121,11 @@ export class LinkTable {
 		if (duplicateLink === link) return;
 
 		if (link.role === 'central' && !duplicateLink) this.isReplacementRequested = false;
-		const evictionCandidates = listEvictionCandidates(link, this.listEstablishedLinks());
+		const evictionCandidates = listEvictionCandidates(
+			link,
+			this.listEstablishedLinks(),
+			this.getLimits(),
+		);
 		selectRandomItem(evictionCandidates, this.environment.random)?.close();
 		this.listener.onLinkChange(link);
 	}

@@ -4,17 +4,22 @@ import type { Link } from '../link/Link';
 import type { LinkRole } from '../link/membershipProof';
 import { preferItems } from './preferItems';
 
-/**
- * Seven links in all. Inbound capacity exceeds outbound demand, so a room cannot fill up, and no
- * number of inbound connections can displace the peers that this phone chose.
- */
-const MAX_LINK_COUNT_BY_ROLE: Readonly<Record<LinkRole, number>> = {
-	central: 3,
-	peripheral: 4,
-};
+export type LinkLimits = Readonly<Record<LinkRole, number>>;
 
-export function hasFreeSlot(role: LinkRole, links: readonly Link[]): boolean {
-	return links.filter((link) => link.role === role).length < MAX_LINK_COUNT_BY_ROLE[role];
+const MAX_LINK_COUNT = 7;
+
+/**
+ * Inbound capacity exceeds outbound demand, so a room cannot fill up, and no number of inbound
+ * connections can displace the peers that this phone chose.
+ */
+export const MEMBER_LINK_LIMITS: LinkLimits = { central: 3, peripheral: 4 };
+
+/** Every vote crosses one of an admin's links, so an admin also fills unused inbound slots. */
+export const ADMIN_LINK_LIMITS: LinkLimits = { central: 5, peripheral: 4 };
+
+export function hasFreeSlot(role: LinkRole, links: readonly Link[], limits: LinkLimits): boolean {
+	const roleLinkCount = links.filter((link) => link.role === role).length;
+	return links.length < MAX_LINK_COUNT && roleLinkCount < limits[role];
 }
 
 /** Whether `link` carries a group that none of the other `links` does. */
@@ -24,12 +29,16 @@ function isOnlyLinkForGroup(link: Link, links: readonly Link[]): boolean {
 }
 
 /** `openLinks` includes the links whose handshake is in progress. */
-export function decideAdmission(newLink: Link, openLinks: readonly Link[]): Admission {
+export function decideAdmission(
+	newLink: Link,
+	openLinks: readonly Link[],
+	limits: LinkLimits,
+): Admission {
 	const admittedLinks = openLinks.filter(
 		({ isEstablished, admission }) => isEstablished || (admission && admission !== 'refused'),
 	);
 	if (isOnlyLinkForGroup(newLink, admittedLinks)) return 'required';
-	return hasFreeSlot(newLink.role, admittedLinks) ? 'accepted' : 'refused';
+	return hasFreeSlot(newLink.role, admittedLinks, limits) ? 'accepted' : 'refused';
 }
 
 /** Of two links to one peer, returns the one to close. The peer selects the same one. */
@@ -47,10 +56,15 @@ export function selectDuplicateLink(
 	return newLink.role === retainedRole ? oldLink : newLink;
 }
 
-/** If `newLink` exceeds its role's limit, returns the other links of which one must close. */
-export function listEvictionCandidates(newLink: Link, links: readonly Link[]): Link[] {
-	const candidates = links.filter((link) => link !== newLink && link.role === newLink.role);
-	if (hasFreeSlot(newLink.role, candidates)) return [];
+/** If `newLink` exceeds a limit, returns the other links of which one must close. */
+export function listEvictionCandidates(
+	newLink: Link,
+	links: readonly Link[],
+	limits: LinkLimits,
+): Link[] {
+	const otherLinks = links.filter((link) => link !== newLink);
+	if (hasFreeSlot(newLink.role, otherLinks, limits)) return [];
+	const candidates = otherLinks.filter((link) => link.role === newLink.role);
 	// Peers that falsely require links must not take over all of a phone's slots.
 	const chosenLinks = [newLink, ...candidates].filter((link) => link.admission !== 'refused');
 	const evictableLinks = candidates.filter(

@@ -52,7 +52,10 @@ export interface TransportState {
 	isStalled: boolean;
 }
 
-export type TransportGroup = Pick<GroupKeys, 'groupId' | 'linkKey'>;
+export interface TransportGroup extends Pick<GroupKeys, 'groupId' | 'linkKey'> {
+	/** Whether this phone is an admin of the group. It can change at any time. */
+	isAdmin?(): boolean;
+}
 
 /** Prioritised, acknowledged messages to direct neighbours. It chooses the neighbours itself. */
 export interface MeshTransport {

@@ -101,6 +101,27 @@ describe('limits', () => {
 	});
 });
 
+describe('an admin', () => {
+	const ADMIN_OPTIONS = { groups: [{ ...BOARD, isAdmin: () => true }] };
+
+	it('opens five links of its own', async () => {
+		radio.addPhones(8, { faults: PERIPHERAL_ONLY });
+
+		const [admin] = await radio.addSettledPhones(1, ADMIN_OPTIONS);
+
+		expect(countLinks(admin)).toEqual({ outbound: 5, inbound: 0 });
+	});
+
+	it('keeps its own links, and seven in all, when more peers require one', async () => {
+		radio.addPhones(5, { faults: PERIPHERAL_ONLY });
+		const [admin] = await radio.addSettledPhones(1, ADMIN_OPTIONS);
+
+		await radio.addSettledPhones(4, { faults: { ...CENTRAL_ONLY, ...hideAllExcept(admin) } });
+
+		expect(countLinks(admin)).toEqual({ outbound: 5, inbound: 2 });
+	});
+});
+
 describe('a newcomer', () => {
 	it('is admitted by its only neighbour although that is full', async () => {
 		const fullPhone = await addFullPhone();
