@@ -6,6 +6,7 @@ import { OwnVoteGossip } from '../gossip/OwnVoteGossip';
 import { SeenEvents } from '../gossip/SeenEvents';
 import { AdminTunnel } from '../routing/AdminTunnel';
 import { BeaconSender } from '../routing/BeaconSender';
+import { LinkBalancer } from '../routing/LinkBalancer';
 import { RouteTable } from '../routing/RouteTable';
 import { UnroutedVoteTracker } from '../routing/UnroutedVoteTracker';
 import { VoteRouter } from '../routing/VoteRouter';
@@ -27,14 +28,21 @@ export class HallvotePolicy implements ForwardingPolicy {
 
 	constructor(private readonly context: GroupContext) {
 		const rangeIndex = new RangeIndex(context.group.eventStore);
+		const linkBalancer = new LinkBalancer(context);
 		this.seenEvents = new SeenEvents(context.clock);
-		this.routes = new RouteTable(context);
+		this.routes = new RouteTable(context, linkBalancer);
 		this.digests = new PeerDigests(context, rangeIndex);
 		this.gossip = new Gossip(context, this.routes, this.digests);
 		this.ownVoteGossip = new OwnVoteGossip(context);
 		this.beaconSender = new BeaconSender(context, this.routes);
 		this.unroutedVotes = new UnroutedVoteTracker(context, this.routes);
-		this.voteRouter = new VoteRouter(context, this.routes, this.beaconSender, this.unroutedVotes);
+		this.voteRouter = new VoteRouter(
+			context,
+			this.routes,
+			linkBalancer,
+			this.beaconSender,
+			this.unroutedVotes,
+		);
 		this.adminTunnel = new AdminTunnel(context, this.routes, rangeIndex);
 	}
 
@@ -88,15 +96,18 @@ export class HallvotePolicy implements ForwardingPolicy {
 	}
 
 	private async handleEvent(peerId: string, message: MeshMessage<'event'>): Promise<void> {
-		// Marking a beacon as seen here would make this phone ignore the copy that sets its route.
-		if (message.envelope.type === 'beacon') return;
 		const event = await this.receiveUnseenEvent(message.envelope);
 		if (event) await this.spreadEvent(event, message.hopCount, peerId);
 	}
 
-	private async handleBeacon(peerId: string, { body }: MeshMessage<'beacon'>): Promise<void> {
-		const beacon = await this.receiveUnseenEvent({ type: 'beacon', body });
-		const route = beacon?.type === 'beacon' ? this.routes.applyBeacon(beacon, peerId) : undefined;
+	private async handleBeacon(
+		peerId: string,
+		{ distance, body }: MeshMessage<'beacon'>,
+	): Promise<void> {
+		const beacon =
+			this.routes.findBeacon(body) ?? (await this.receiveEvent({ type: 'beacon', body }));
+		if (beacon?.type !== 'beacon') return;
+		const route = this.routes.receiveBeacon(beacon, peerId, distance);
 		if (!route) return;
 		this.unroutedVotes.clearVotesSinceBeacon();
 		this.voteRouter.resumeRoute(route);
@@ -116,12 +127,18 @@ export class HallvotePolicy implements ForwardingPolicy {
 	}
 
 	/** Bypasses the seen set, because the answer to a retry can equal the earlier receipt. */
-	private async handleReceipt(peerId: string, { body }: MeshMessage<'receipt'>): Promise<void> {
-		const { eventStore } = this.context.group;
-		const result = await eventStore.receiveEnvelope({ type: 'vote.receipt', body });
-		if ('event' in result && result.event.type === 'vote.receipt') {
-			this.voteRouter.returnReceipt(result.event, peerId);
-		}
+	private async handleReceipt(
+		peerId: string,
+		{ backlog, body }: MeshMessage<'receipt'>,
+	): Promise<void> {
+		const receipt = await this.receiveEvent({ type: 'vote.receipt', body });
+		if (receipt?.type === 'vote.receipt') this.voteRouter.returnReceipt(receipt, peerId, backlog);
+	}
+
+	/** Returns undefined unless the event is valid. */
+	private async receiveEvent(envelope: Envelope): Promise<VerifiedEvent | undefined> {
+		const result = await this.context.group.eventStore.receiveEnvelope(envelope);
+		return 'event' in result ? result.event : undefined;
 	}
 
 	/** Returns undefined unless the event is valid and new to this phone. */

@@ -22,16 +22,19 @@ import {
 } from '../digest/ranges';
 import { CONTROL_LOG_ID } from '../MeshGroup';
 
+const MAX_BEACON_DISTANCE = 1_000;
+
 interface MessageContents {
 	/** `hopCount` includes the link that carries the message. It is 0 for a requested event. */
 	event: { hopCount: number; envelope: Envelope };
 	/** A reply follows the events that answer a request, and ends it. */
 	digest: { isReply: boolean; ranges: RangeFingerprint[] };
 	request: { queries: RangeQuery[] };
-	beacon: { body: Uint8Array };
+	/** `distance` is the sender's, from the admin. */
+	beacon: { distance: number; body: Uint8Array };
 	/** `backlog` is the length of the sender's queue, in units of `BACKLOG_UNIT_VOTE_COUNT`. */
 	routedVote: { routeId: number; hopCount: number; backlog: number; body: Uint8Array };
-	receipt: { body: Uint8Array };
+	receipt: { backlog: number; body: Uint8Array };
 	/** Carries an encoded `event`, `digest` or `request` from one admin to another. */
 	tunnel: { routeId: number; returnRouteId: number; hopCount: number; payload: Uint8Array };
 }
@@ -75,8 +78,9 @@ function toFields(message: MeshMessage): unknown[] {
 				]),
 			];
 		case 'beacon':
+			return [message.distance, message.body];
 		case 'receipt':
-			return [message.body];
+			return [message.backlog, message.body];
 		case 'routedVote':
 			return [message.routeId, message.hopCount, message.backlog, message.body];
 		case 'tunnel':
@@ -92,6 +96,8 @@ function createTupleSchema<const Items extends v.TupleItems, const Output>(
 }
 
 const integer = unsignedIntegerSchema;
+/** Clamped and not rejected, or a neighbour could make this phone's own copies invalid. */
+const distance = v.pipe(integer, v.toMaxValue(MAX_BEACON_DISTANCE));
 const bytes = v.instance(Uint8Array);
 const logId = v.pipe(
 	v.nullable(uuidSchema),
@@ -126,12 +132,12 @@ const SCHEMAS: { [Kind in MessageKind]: Schema<MessageContents[Kind]> } = {
 		[v.pipe(v.array(query), v.maxLength(MAX_QUERY_COUNT))],
 		([queries]) => ({ queries }),
 	),
-	beacon: createTupleSchema([bytes], ([body]) => ({ body })),
+	beacon: createTupleSchema([distance, bytes], ([distance, body]) => ({ distance, body })),
 	routedVote: createTupleSchema(
 		[integer, integer, integer, bytes],
 		([routeId, hopCount, backlog, body]) => ({ routeId, hopCount, backlog, body }),
 	),
-	receipt: createTupleSchema([bytes], ([body]) => ({ body })),
+	receipt: createTupleSchema([integer, bytes], ([backlog, body]) => ({ backlog, body })),
 	tunnel: createTupleSchema(
 		[integer, integer, integer, bytes],
 		([routeId, returnRouteId, hopCount, payload]) => ({

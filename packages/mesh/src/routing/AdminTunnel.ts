@@ -54,7 +54,8 @@ export class AdminTunnel {
 	}
 
 	private forwardMessage(message: MeshMessage<'tunnel'>): void {
-		const peerId = this.routes.getRoute(message.routeId)?.getUpstreamPeerId();
+		// Always the same upstream, so that a reply cannot overtake the events before it.
+		const peerId = this.routes.getRoute(message.routeId)?.listUpstreamPeerIds()[0];
 		if (peerId === undefined || message.hopCount >= MAX_ROUTED_HOP_COUNT) return;
 		const hopCount = message.hopCount + 1;
 		this.context.peers.sendMessage(peerId, { ...message, hopCount }, { priority: 'gossipedVote' });

@@ -26,12 +26,8 @@ export class BeaconSender {
 	}
 
 	handleEvent(event: VerifiedEvent): void {
-		const isOwnPollOpening =
-			event.type === 'poll.state' &&
-			event.payload.status === 'open' &&
-			event.authorKey === this.context.group.getAdmin()?.adminKey;
 		// After `admin.add`, this phone may be the new admin, or has one to reconcile with.
-		if (isOwnPollOpening || event.type === 'admin.add') this.scheduleBeacon(0);
+		if (event.type === 'admin.add') this.scheduleBeacon(0);
 	}
 
 	/** A neighbour that has reconnected needs a newer beacon than the one that it holds. */
@@ -71,7 +67,7 @@ export class BeaconSender {
 			const admin = this.context.group.getAdmin();
 			if (!admin) return;
 			this.flags = { ...this.flags, isLargeGroup: this.isLargeGroup() };
-			this.routes.applyBeacon(await admin.createBeacon(this.flags));
+			this.routes.publishBeacon(await admin.createBeacon(this.flags));
 		});
 	}
 }

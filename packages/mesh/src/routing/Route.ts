@@ -13,12 +13,14 @@ export function getRouteId(adminKey: Hex): number {
 	return parseInt(adminKey.slice(0, ROUTE_ID_DIGIT_COUNT), 16);
 }
 
-/** The path to one admin, as its newest beacon set it. */
+/** The paths to one admin, as its newest beacon set them. */
 export class Route {
 	readonly id: number;
+	/** 0 on the admin's phone, and otherwise one more than in the first copy of `beacon`. */
+	distance = 0;
 	private beaconTimeMs = -Infinity;
 	private congestionEndTimeMs = -Infinity;
-	private sourcePeerId?: string;
+	private upstreamPeerIds: string[] = [];
 
 	constructor(
 		private readonly context: GroupContext,
@@ -27,13 +29,21 @@ export class Route {
 		this.id = getRouteId(beacon.authorKey);
 	}
 
-	/** `sourcePeerId` is undefined on the phone of the admin itself. */
-	setBeacon(beacon: VerifiedEvent<'beacon'>, sourcePeerId?: string): void {
+	setBeacon(beacon: VerifiedEvent<'beacon'>, distance: number): void {
 		const timeMs = this.context.clock.getMonotonicTimeMs();
 		if (this.isCongested()) this.congestionEndTimeMs = timeMs;
 		this.beacon = beacon;
-		this.sourcePeerId = sourcePeerId;
+		this.distance = distance;
+		this.upstreamPeerIds = [];
 		this.beaconTimeMs = timeMs;
+	}
+
+	/** Only a neighbour with a lower distance becomes an upstream, so no path has a loop. */
+	recordPeerDistance(peerId: string, peerDistance: number): void {
+		const peerIds = this.listUpstreamPeerIds();
+		if (peerDistance < this.distance && !peerIds.includes(peerId)) {
+			this.upstreamPeerIds = [...peerIds, peerId];
+		}
 	}
 
 	getTimeSinceBeaconMs(): number {
@@ -46,7 +56,7 @@ export class Route {
 
 	/** Whether this phone is the admin. */
 	isLocal(): boolean {
-		return this.sourcePeerId === undefined;
+		return this.distance === 0;
 	}
 
 	isCongested(): boolean {
@@ -58,14 +68,13 @@ export class Route {
 		return this.isCongested() ? Infinity : this.congestionEndTimeMs;
 	}
 
-	/** Returns undefined once the beacon has expired or the link that delivered it has closed. */
-	getUpstreamPeerId(): string | undefined {
-		const peerId = this.sourcePeerId;
-		const isLinked = peerId !== undefined && this.context.peers.peerIds.has(peerId);
-		return isLinked && this.isActive() ? peerId : undefined;
+	/** Omits the links that have closed, and is empty once the beacon has expired. */
+	listUpstreamPeerIds(): string[] {
+		const { peerIds } = this.context.peers;
+		return this.isActive() ? this.upstreamPeerIds.filter((peerId) => peerIds.has(peerId)) : [];
 	}
 
 	reachesAdmin(): boolean {
-		return this.isLocal() || this.getUpstreamPeerId() !== undefined;
+		return this.isLocal() || this.listUpstreamPeerIds().length > 0;
 	}
 }

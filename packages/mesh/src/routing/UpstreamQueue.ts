@@ -16,7 +16,8 @@ export const MAX_IN_FLIGHT_VOTE_COUNT = 32;
 const RECEIPT_TIMEOUT_MS = 5_000;
 
 /** Keeps the backlog field of a routed vote to one byte. */
-const BACKLOG_UNIT_VOTE_COUNT = 64;
+export const BACKLOG_UNIT_VOTE_COUNT = 64;
+const PEER_BACKLOG_BOUNDS = { maxEntryCount: 16, maxAgeMs: Infinity };
 
 interface RoutedVote {
 	body: Uint8Array;
@@ -31,6 +32,7 @@ interface RoutedVote {
 /** Sends votes toward one admin in order, and remembers each until its receipt passes. */
 export class UpstreamQueue {
 	private readonly votesByIdPrefix: BoundedMap<Hex, RoutedVote>;
+	private readonly backlogsByPeerId: BoundedMap<string, number>;
 	private readonly queuedVotes = new Set<RoutedVote>();
 	private inFlightCount = 0;
 
@@ -39,6 +41,15 @@ export class UpstreamQueue {
 		private readonly route: Route,
 	) {
 		this.votesByIdPrefix = new BoundedMap(context.clock, AWAITED_RECEIPT_BOUNDS);
+		this.backlogsByPeerId = new BoundedMap(context.clock, PEER_BACKLOG_BOUNDS);
+	}
+
+	getBacklog(): number {
+		return Math.floor(this.queuedVotes.size / BACKLOG_UNIT_VOTE_COUNT);
+	}
+
+	recordPeerBacklog(peerId: string, backlog: number): void {
+		this.backlogsByPeerId.set(peerId, backlog);
 	}
 
 	/** A vote that is still queued keeps its position and is sent once. */
@@ -74,26 +85,31 @@ export class UpstreamQueue {
 		return inboundPeerIds;
 	}
 
-	/**
-	 * Call this after each beacon. Most votes that were sent on a link that has closed are still on
-	 * their way, so they are not repeated while the admin is congested.
-	 */
+	/** Call this after each beacon. */
 	resumeSending(): void {
-		const { peerIds } = this.context.peers;
-		for (const vote of this.route.isCongested() ? [] : this.votesByIdPrefix.listValues()) {
-			if (vote.outboundPeerId && !peerIds.has(vote.outboundPeerId)) this.enqueueVote(vote);
+		for (const vote of this.votesByIdPrefix.listValues()) {
+			if (this.shouldRequeueVote(vote)) this.enqueueVote(vote);
 		}
 		this.sendQueuedVotes();
 	}
 
 	/**
-	 * A retry of a vote that this phone has already sent to the same upstream goes to a random
+	 * A vote that was sent on a link that has closed may be lost. While the admin is congested it is
+	 * more likely queued further upstream, unless that neighbour had a backlog of its own.
+	 */
+	private shouldRequeueVote({ outboundPeerId }: RoutedVote): boolean {
+		if (!outboundPeerId || this.context.peers.peerIds.has(outboundPeerId)) return false;
+		return !this.route.isCongested() || (this.backlogsByPeerId.get(outboundPeerId) ?? 0) > 0;
+	}
+
+	/**
+	 * A retry of a vote that this phone has already sent to a current upstream goes to a random
 	 * neighbour, because a phone on that path may drop votes. Each retry so explores a new path.
 	 */
 	private selectDetour(vote: RoutedVote, inboundPeerId?: string): string | undefined {
 		const { clock, peers, random } = this.context;
 		const isUnanswered =
-			vote.outboundPeerId === this.route.getUpstreamPeerId() &&
+			this.route.listUpstreamPeerIds().some((peerId) => peerId === vote.outboundPeerId) &&
 			clock.getMonotonicTimeMs() - (vote.sendTimeMs ?? Infinity) >= RECEIPT_TIMEOUT_MS;
 		if (!isUnanswered) return undefined;
 		const peerIds = Array.from(peers.peerIds).filter((peerId) => peerId !== inboundPeerId);
@@ -105,10 +121,10 @@ export class UpstreamQueue {
 	}
 
 	private sendQueuedVotes(): void {
-		const peerId = this.route.getUpstreamPeerId();
-		if (peerId === undefined) return;
+		const upstreamPeerIds = this.route.listUpstreamPeerIds();
 		for (const vote of this.queuedVotes) {
-			if (this.inFlightCount >= MAX_IN_FLIGHT_VOTE_COUNT) return;
+			const peerId = selectRandomItem(upstreamPeerIds, this.context.random);
+			if (peerId === undefined || this.inFlightCount >= MAX_IN_FLIGHT_VOTE_COUNT) return;
 			this.queuedVotes.delete(vote);
 			this.inFlightCount++;
 			vote.outboundPeerId = peerId;
@@ -118,7 +134,7 @@ export class UpstreamQueue {
 	}
 
 	private sendVote(peerId: string, vote: RoutedVote, onStatus?: SendOptions['onStatus']): void {
-		const backlog = Math.floor(this.queuedVotes.size / BACKLOG_UNIT_VOTE_COUNT);
+		const backlog = this.getBacklog();
 		const header = { routeId: this.route.id, hopCount: vote.hopCount + 1, backlog };
 		const message = { kind: 'routedVote', ...header, body: vote.body } as const;
 		this.context.peers.sendMessage(peerId, message, { priority: 'routedVote', onStatus });

@@ -2,7 +2,7 @@ import type { VerifiedEvent } from '@hallvote/protocol';
 import type { GroupContext } from '../group/GroupContext';
 import type { MeshMessage } from '../group/meshMessage';
 import type { BeaconSender } from './BeaconSender';
-import { LinkPacer } from './LinkPacer';
+import type { LinkBalancer } from './LinkBalancer';
 import { ReceiptBatcher } from './ReceiptBatcher';
 import { RetryScheduler } from './RetryScheduler';
 import { getRouteId, MAX_ROUTED_HOP_COUNT, type Route } from './Route';
@@ -19,16 +19,15 @@ interface RouteSender {
 export class VoteRouter {
 	private readonly sendersByRouteId = new Map<number, RouteSender>();
 	private readonly receiptBatcher: ReceiptBatcher;
-	private readonly linkPacer: LinkPacer;
 
 	constructor(
 		private readonly context: GroupContext,
 		private readonly routes: RouteTable,
+		private readonly linkBalancer: LinkBalancer,
 		private readonly beaconSender: BeaconSender,
 		private readonly unroutedVotes: UnroutedVoteTracker,
 	) {
 		this.receiptBatcher = new ReceiptBatcher(context);
-		this.linkPacer = new LinkPacer(context.clock);
 	}
 
 	/** Sends what was waiting for a beacon from this route's admin. */
@@ -50,18 +49,25 @@ export class VoteRouter {
 		if (this.routes.getRoute(routeId)?.isLocal()) {
 			this.receiptBatcher.addVote(vote, inboundPeerId);
 			this.beaconSender.recordVoteArrival();
-			await this.linkPacer.delayAcknowledgement(inboundPeerId, backlog);
+			this.linkBalancer.recordBacklog(inboundPeerId, backlog);
+			await this.linkBalancer.delayAcknowledgement(inboundPeerId);
 		} else if (hopCount < MAX_ROUTED_HOP_COUNT) {
 			this.sendersByRouteId.get(routeId)?.queue.addVote(vote, hopCount, inboundPeerId);
 			await this.unroutedVotes.recordVote(vote);
 		}
 	}
 
-	returnReceipt(receipt: VerifiedEvent<'vote.receipt'>, sourcePeerId: string): void {
+	returnReceipt(
+		receipt: VerifiedEvent<'vote.receipt'>,
+		sourcePeerId: string,
+		sourceBacklog: number,
+	): void {
 		const { peers } = this.context;
 		const queue = this.sendersByRouteId.get(getRouteId(receipt.authorKey))?.queue;
 		const inboundPeerIds = queue?.removeVotes(Object.values(receipt.payload).flat()) ?? [];
-		const message = { kind: 'receipt', body: receipt.envelope.body } as const;
+		queue?.recordPeerBacklog(sourcePeerId, sourceBacklog);
+		const backlog = queue?.getBacklog() ?? 0;
+		const message = { kind: 'receipt', backlog, body: receipt.envelope.body } as const;
 		// The neighbours hold an unrouted vote too, and each would otherwise route its own copy.
 		if (this.unroutedVotes.removeConfirmedVotes(receipt)) {
 			peers.broadcastMessage(message, { priority: 'receipt' }, sourcePeerId);

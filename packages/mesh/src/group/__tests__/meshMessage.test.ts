@@ -15,9 +15,9 @@ const MESSAGES: MeshMessage[] = [
 	{ kind: 'event', hopCount: 12, envelope: { type: 'chat', body } },
 	{ kind: 'digest', isReply: true, ranges: [range] },
 	{ kind: 'request', queries: [query, { ...query, heldIdPrefixes: null }] },
-	{ kind: 'beacon', body },
+	{ kind: 'beacon', distance: 4, body },
 	{ kind: 'routedVote', routeId: 0xffffffff, hopCount: 1, backlog: 2, body },
-	{ kind: 'receipt', body },
+	{ kind: 'receipt', backlog: 2, body },
 	{ kind: 'tunnel', routeId: 1, returnRouteId: 2, hopCount: 3, payload: body },
 ];
 

@@ -1,31 +1,77 @@
+import { createSeededRandom } from '@hallvote/protocol/test/seededRandom';
 import { VirtualClock } from '../../../test/VirtualClock';
 import { MAX_QUEUED_VOTE_COUNT, UpstreamQueue } from '../UpstreamQueue';
 
-/** Queues the votes while there is no upstream, and returns what is sent once there is one. */
-function listSentVoteNumbers(voteNumbers: number[]) {
-	const sends = [];
+let peerIds: Set<string>;
+let sends;
+let isCongested: boolean;
+let queue: UpstreamQueue;
+
+beforeEach(() => {
+	peerIds = new Set();
+	sends = [];
+	isCongested = false;
 	const peers = {
-		peerIds: new Set(['upstream']),
+		peerIds,
 		sendMessage: (_peerId, { body }, { onStatus }) => sends.push({ body, onStatus }),
 	};
-	const route = { id: 1, isCongested: () => false, getUpstreamPeerId: jest.fn() };
-	const queue = new UpstreamQueue({ clock: new VirtualClock(0), peers }, route);
+	const route = { id: 1, isCongested: () => isCongested, listUpstreamPeerIds: () => [...peerIds] };
+	const context = { clock: new VirtualClock(0), random: createSeededRandom(1), peers };
+	queue = new UpstreamQueue(context, route);
+});
+
+function addVotes(voteNumbers: number[]) {
 	for (const number of voteNumbers) {
 		queue.addVote({ id: String(number), envelope: { body: number } }, 0);
 	}
+}
 
-	route.getUpstreamPeerId.mockReturnValue('upstream');
+/** Makes `peerId` the only neighbour, and returns the numbers of the votes that it is sent. */
+function replaceUpstream(peerId: string) {
+	peerIds.clear();
+	peerIds.add(peerId);
 	queue.resumeSending();
 	for (const { onStatus } of sends) onStatus('acknowledged');
-	return sends.map(({ body }) => body);
+	return sends.splice(0).map(({ body }) => body);
 }
 
 it('sends a vote that was queued twice once, at its first position', () => {
-	expect(listSentVoteNumbers([1, 2, 1, 3])).toEqual([1, 2, 3]);
+	addVotes([1, 2, 1, 3]);
+
+	expect(replaceUpstream('upstream')).toEqual([1, 2, 3]);
 });
 
 it('drops the votes past its bound', () => {
 	const voteNumbers = Array.from({ length: MAX_QUEUED_VOTE_COUNT + 1 }, (_, index) => index);
 
-	expect(listSentVoteNumbers(voteNumbers)).toEqual(voteNumbers.slice(0, -1));
+	addVotes(voteNumbers);
+
+	expect(replaceUpstream('upstream')).toEqual(voteNumbers.slice(0, -1));
+});
+
+describe('while the admin is congested', () => {
+	beforeEach(() => {
+		isCongested = true;
+		addVotes([1, 2]);
+		replaceUpstream('first');
+	});
+
+	it('requeues what it sent to a neighbour that left with a backlog', () => {
+		queue.recordPeerBacklog('first', 1);
+
+		expect(replaceUpstream('second')).toEqual([1, 2]);
+	});
+
+	it('does not requeue what it sent to a neighbour that left with no backlog', () => {
+		queue.recordPeerBacklog('first', 1);
+		queue.recordPeerBacklog('first', 0);
+
+		expect(replaceUpstream('second')).toEqual([]);
+	});
+
+	it('does not requeue what it sent to a neighbour that has a backlog and stays', () => {
+		queue.recordPeerBacklog('first', 1);
+
+		expect(replaceUpstream('first')).toEqual([]);
+	});
 });

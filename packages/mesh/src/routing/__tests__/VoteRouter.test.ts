@@ -165,7 +165,7 @@ describe('repair', () => {
 		forwarder.loseMessages('routedVote');
 		const flags = { isCongested: true, isLargeGroup: true };
 		const { envelope } = await admin.group.getAdmin().createBeacon(flags);
-		admin.injectMessage({ kind: 'beacon', body: envelope.body });
+		admin.injectMessage({ kind: 'beacon', distance: 0, body: envelope.body });
 		admin.loseMessages('beacon');
 
 		voter.castVote();

@@ -5,7 +5,7 @@ import {
 	MAX_SMALL_GROUP_VOTER_COUNT,
 	VOTE_RATE_WINDOW_MS,
 } from '../BeaconSender';
-import { ROUTE_LIFETIME_MS } from '../Route';
+import { getRouteId, ROUTE_LIFETIME_MS } from '../Route';
 
 let network: TestMesh;
 let admin: TestPhone;
@@ -30,16 +30,6 @@ it('sends one beacon per interval', async () => {
 	await network.clock.advanceTime(3 * BEACON_INTERVAL_MS);
 
 	expect(listBeacons(member)).toHaveLength(1 + 3);
-});
-
-it('sends a beacon on opening a poll', async () => {
-	const { upsertEvent, openEvent } = network.testGroup.createPoll();
-
-	admin.publishEvent(upsertEvent);
-	admin.publishEvent(openEvent);
-	await network.deliverMessages();
-
-	expect(listBeacons(member)).toHaveLength(2);
 });
 
 it('sends a beacon as soon as a member becomes an admin', async () => {
@@ -110,7 +100,7 @@ it('does not take a route from a replay of an older beacon', async () => {
 	const [voter, replayer] = network.addPhones(2);
 	await network.connectPhones(member, voter, replayer);
 
-	replayer.injectMessage({ kind: 'beacon', body: oldBeacon.envelope.body });
+	replayer.injectMessage({ kind: 'beacon', distance: 0, body: oldBeacon.envelope.body });
 	await network.deliverMessages();
 	voter.castVote();
 
@@ -123,8 +113,33 @@ it('does not forward a beacon that a member signed', async () => {
 	const { payload } = listBeacons(member)[0];
 	const beacon = network.testGroup.codec.createEvent(sender.group.adminKeyPair, 'beacon', payload);
 
-	sender.injectMessage({ kind: 'beacon', body: beacon.envelope.body });
+	sender.injectMessage({ kind: 'beacon', distance: 0, body: beacon.envelope.body });
 	await network.deliverMessages();
 
 	expect(member.listSentMessages('beacon', admin)).toEqual([]);
+});
+
+it('gives a greater distance to the neighbour with the backlog', async () => {
+	const idlePhone = network.addPhone();
+	await network.connectPhones(admin, idlePhone);
+	const routeId = getRouteId(admin.group.adminKeyPair.publicKey);
+	const { body } = network.createVote().envelope;
+
+	member.injectMessage({ kind: 'routedVote', routeId, hopCount: 1, backlog: 9, body });
+	await network.deliverMessages();
+	await network.connectPhones(admin, network.addPhone());
+
+	expect(admin.listSentMessages('beacon', member).at(-1).distance).toBe(2);
+	expect(admin.listSentMessages('beacon', idlePhone).at(-1).distance).toBe(0);
+});
+
+it('passes on a beacon whose sender claims the largest possible distance', async () => {
+	const [sender, forwarder, receiver] = network.addPhones(3);
+	await network.connectPhones(sender, forwarder, receiver);
+	const { body } = listBeacons(member)[0].envelope;
+
+	sender.injectMessage({ kind: 'beacon', distance: Number.MAX_SAFE_INTEGER, body });
+	await network.deliverMessages();
+
+	expect(listBeacons(receiver)).toHaveLength(1);
 });

@@ -1,0 +1,68 @@
+import { TestMesh, type TestPhone } from '../../../test/TestMesh';
+import { BEACON_INTERVAL_MS } from '../BeaconSender';
+import { BACKLOG_UNIT_VOTE_COUNT } from '../UpstreamQueue';
+
+const VOTE_COUNT = 20;
+
+let network: TestMesh;
+let admin: TestPhone;
+let voter: TestPhone;
+let upstreams: TestPhone[];
+let sibling: TestPhone;
+
+// Both upstreams are one hop from the admin. The voter and its sibling are two hops from it.
+beforeEach(async () => {
+	network = new TestMesh();
+	admin = network.addAdmin({ isLargeGroup: true });
+	[voter, sibling, ...upstreams] = network.addPhones(4);
+	for (const upstream of upstreams) await network.connectPhones(admin, upstream, voter);
+	await network.connectPhones(upstreams[0], sibling, voter);
+	await network.clock.advanceTime(BEACON_INTERVAL_MS);
+});
+
+function castVotes() {
+	for (let index = 0; index < VOTE_COUNT; index++) voter.castVote();
+}
+
+it('spreads votes over every neighbour with a lower distance', () => {
+	castVotes();
+
+	expect(voter.listSentMessages('routedVote', upstreams[0])).not.toEqual([]);
+	expect(voter.listSentMessages('routedVote', upstreams[1])).not.toEqual([]);
+});
+
+it('routes each vote through one upstream only', () => {
+	castVotes();
+
+	expect(voter.listSentMessages('routedVote')).toHaveLength(VOTE_COUNT);
+});
+
+it('routes no vote through a neighbour with the same distance', () => {
+	castVotes();
+
+	expect(voter.listSentMessages('routedVote', sibling)).toEqual([]);
+});
+
+it.each([0, 1])('needs no new beacon after upstream %i leaves', async (index) => {
+	upstreams[index].mesh.stop();
+
+	const vote = voter.castVote();
+	await network.deliverMessages();
+
+	expect(admin.hasEvent(vote)).toBe(true);
+});
+
+it("reports a forwarder's backlog in the receipts that it returns", async () => {
+	const [forwarder, otherUpstream] = upstreams;
+	otherUpstream.mesh.stop();
+	sibling.mesh.stop();
+	voter.castVote();
+	const [message] = voter.listSentMessages('routedVote');
+
+	for (let index = 0; index < 4 * BACKLOG_UNIT_VOTE_COUNT; index++) {
+		voter.injectMessage({ ...message, body: network.createVote().envelope.body });
+	}
+	await network.deliverMessages();
+
+	expect(forwarder.listSentMessages('receipt')[0].backlog).toBe(2);
+});
