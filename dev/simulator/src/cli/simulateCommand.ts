@@ -3,7 +3,7 @@ import { Command, Option } from 'commander';
 import { POLICIES } from '../baselines/policies';
 import { runSimulation } from '../harness/runSimulation';
 import { DEFAULT_OPTIONS, type SimulationOptions } from '../harness/SimulationOptions';
-import { RADIO_PROFILES } from '../radio';
+import { RADIO_PROFILE_NAMES } from '../radio';
 import { SCENARIOS } from '../scenarios';
 import { createIntegerParser, createNumberParser, wrapParser } from './argumentParsers';
 import { type ExportTarget, parseExportTarget, writeExportFile } from './exportFile';
@@ -82,7 +82,7 @@ export function createSimulateCommand(output: Output): Command {
 		)
 		.addOption(
 			new Option('--profile <name>', 'the radio conditions')
-				.choices(Object.keys(RADIO_PROFILES))
+				.choices(RADIO_PROFILE_NAMES)
 				.default(DEFAULT_OPTIONS.profile),
 		)
 		.addOption(

@@ -13,6 +13,8 @@ export const RADIO_PROFILES = {
 
 export type RadioProfileName = keyof typeof RADIO_PROFILES;
 
+export const RADIO_PROFILE_NAMES = Object.keys(RADIO_PROFILES) as RadioProfileName[];
+
 /** All transmitters in one square cell share its spectrum. */
 export const CELL_SIZE_METERS = 30;
 export const CELL_BYTES_PER_SECOND = 1_000_000;
