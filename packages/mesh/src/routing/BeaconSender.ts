@@ -30,10 +30,9 @@ export class BeaconSender {
 		if (event.type === 'admin.add') this.scheduleBeacon(0);
 	}
 
-	/** A neighbour that has reconnected needs a newer beacon than the one that it holds. */
+	/** Votes that were queued while this phone had no link wait for a new beacon. */
 	handlePeerConnected(): void {
-		const { group, peers } = this.context;
-		if (!group.isLargeGroup() || peers.peerIds.size === 1) this.scheduleBeacon(0);
+		if (this.context.peers.peerIds.size === 1) this.scheduleBeacon(0);
 	}
 
 	recordVoteArrival(): void {

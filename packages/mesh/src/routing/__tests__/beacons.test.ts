@@ -127,9 +127,10 @@ it('gives a greater distance to the neighbour with the backlog', async () => {
 
 	member.injectMessage({ kind: 'routedVote', routeId, hopCount: 1, backlog: 9, body });
 	await network.deliverMessages();
-	await network.connectPhones(admin, network.addPhone());
+	admin.publishEvent(network.createAdminAddEvent(network.addPhone()));
+	await network.deliverMessages();
 
-	expect(admin.listSentMessages('beacon', member).at(-1).distance).toBe(2);
+	expect(admin.listSentMessages('beacon', member).at(-1).distance).toBe(1);
 	expect(admin.listSentMessages('beacon', idlePhone).at(-1).distance).toBe(0);
 });
 
