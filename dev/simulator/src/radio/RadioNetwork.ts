@@ -32,6 +32,7 @@ export class RadioNetwork {
 	readonly random: SeededRandom;
 
 	private readonly adaptersByBleId = new Map<string, SimulatedBleAdapter>();
+	/** Each cell lists the adapters in it and in the eight cells around it, in no order. */
 	private readonly adapterGrid: SpatialGrid<SimulatedBleAdapter[]>;
 	private readonly spectrumGrid = new SpatialGrid(
 		CELL_SIZE_METERS,
@@ -53,7 +54,7 @@ export class RadioNetwork {
 			position,
 		);
 		this.adaptersByBleId.set(adapter.bleId, adapter);
-		this.adapterGrid.getCell(position).push(adapter);
+		this.indexAdapter(adapter);
 		return adapter;
 	}
 
@@ -76,24 +77,21 @@ export class RadioNetwork {
 	}
 
 	reindexAdapter(adapter: SimulatedBleAdapter, previousPosition: Point): void {
-		const previousCell = this.adapterGrid.getCell(previousPosition);
-		previousCell.splice(previousCell.indexOf(adapter), 1);
-		this.adapterGrid.getCell(adapter.position).push(adapter);
+		for (const cell of this.adapterGrid.listSurroundingCells(previousPosition)) {
+			cell.splice(cell.indexOf(adapter), 1);
+		}
+		this.indexAdapter(adapter);
 	}
 
 	/** Draws uniformly, without replacement, from the advertisers in range of `scanner`. */
 	sampleAdvertisers(scanner: SimulatedBleAdapter): ScanResult[] {
-		const cells = this.adapterGrid.listSurroundingCells(scanner.position);
-		// `concat` copies in bulk, and is many times faster than `flat`.
-		const remainingAdapters = ([] as SimulatedBleAdapter[]).concat(...cells);
 		const results: ScanResult[] = [];
-		while (results.length < MAX_SCAN_REPORT_RESULT_COUNT) {
-			const adapter = this.removeRandomItem(remainingAdapters);
-			if (!adapter) break;
+		for (const adapter of this.shuffleLazily(this.adapterGrid.getCell(scanner.position))) {
 			if (!this.isDiscoverable(adapter, scanner)) continue;
 			const distanceMeters = getDistanceMeters(scanner.position, adapter.position);
 			const rssi = computeRssi(distanceMeters, this.profile.rangeMeters);
 			results.push({ bleId: adapter.bleId, rssi });
+			if (results.length === MAX_SCAN_REPORT_RESULT_COUNT) break;
 		}
 		return results;
 	}
@@ -107,11 +105,18 @@ export class RadioNetwork {
 		);
 	}
 
-	private removeRandomItem<Item>(items: Item[]): Item | undefined {
-		const index = Math.floor(this.random.getFraction() * items.length);
-		const item = items[index];
-		const lastItem = items.pop();
-		if (lastItem && index < items.length) items[index] = lastItem;
-		return item;
+	private indexAdapter(adapter: SimulatedBleAdapter): void {
+		for (const cell of this.adapterGrid.listSurroundingCells(adapter.position)) cell.push(adapter);
+	}
+
+	/** A Fisher-Yates shuffle in place, which goes only as far as the caller reads. */
+	private *shuffleLazily<Item>(items: Item[]): Generator<Item> {
+		for (let index = 0; index < items.length; index++) {
+			const swapIndex = index + Math.floor(this.random.getFraction() * (items.length - index));
+			const item = items[swapIndex] as Item;
+			items[swapIndex] = items[index] as Item;
+			items[index] = item;
+			yield item;
+		}
 	}
 }
