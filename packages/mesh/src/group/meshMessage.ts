@@ -30,7 +30,7 @@ interface MessageContents {
 	/** A reply follows the events that answer a request, and ends it. */
 	digest: { isReply: boolean; ranges: RangeFingerprint[] };
 	request: { queries: RangeQuery[] };
-	/** `distance` is the sender's, from the admin. */
+	/** `distance` is the number of links between the admin and the sender. */
 	beacon: { distance: number; body: Uint8Array };
 	/** `backlog` is the length of the sender's queue, in units of `BACKLOG_UNIT_VOTE_COUNT`. */
 	routedVote: { routeId: number; hopCount: number; backlog: number; body: Uint8Array };

@@ -5,6 +5,8 @@ import type { GroupContext } from '../group/GroupContext';
 export const PACING_STEP_MS = 300;
 /** Limits the harm that a neighbour can do by overstating its backlog. */
 export const MAX_PACING_DELAY_MS = 1_000;
+/** The beacon delay for a backlog of twice the mean. A beacon crosses about four links in it. */
+export const BEACON_DELAY_STEP_MS = 200;
 
 const BACKLOG_BOUNDS = { maxEntryCount: 16, maxAgeMs: 2 * MAX_PACING_DELAY_MS };
 
@@ -32,11 +34,12 @@ export class LinkBalancer {
 		if (delayMs > 0) await new Promise<void>((resolve) => clock.setTimer(delayMs, resolve));
 	}
 
-	/** Added to the distance in this neighbour's beacon, so that routes avoid a long queue. */
-	getDistancePenalty(peerId: string): number {
+	/** Routes follow a beacon's first copy, so a late copy diverts new votes from a long queue. */
+	getBeaconDelayMs(peerId: string): number {
 		const backlogs = this.listBacklogs();
 		const meanBacklog = backlogs.reduce((sum, backlog) => sum + backlog, 0) / backlogs.length;
-		return Math.floor(this.getBacklog(peerId) / (meanBacklog + 1));
+		const excessRatio = this.getBacklog(peerId) / (meanBacklog + 1) - 1;
+		return Math.max(0, Math.round(excessRatio * BEACON_DELAY_STEP_MS));
 	}
 
 	private getBacklog(peerId: string): number {

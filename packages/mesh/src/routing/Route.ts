@@ -16,7 +16,7 @@ export function getRouteId(adminKey: Hex): number {
 /** The paths to one admin, as its newest beacon set them. */
 export class Route {
 	readonly id: number;
-	/** 0 on the admin's phone, and otherwise one more than in the first copy of `beacon`. */
+	/** The number of links that the first copy of `beacon` crossed. 0 on the admin's phone. */
 	distance = 0;
 	private beaconTimeMs = -Infinity;
 	private congestionEndTimeMs = -Infinity;

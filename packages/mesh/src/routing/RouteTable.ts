@@ -5,8 +5,8 @@ import type { MeshMessage } from '../group/meshMessage';
 import type { LinkBalancer } from './LinkBalancer';
 import { getRouteId, Route } from './Route';
 
-function toMessage({ beacon, distance }: Route, distancePenalty = 0): MeshMessage {
-	return { kind: 'beacon', distance: distance + distancePenalty, body: beacon.envelope.body };
+function toMessage({ beacon, distance }: Route): MeshMessage {
+	return { kind: 'beacon', distance, body: beacon.envelope.body };
 }
 
 /** Floods beacons and holds one route per admin. Only an admin's signature adds an entry. */
@@ -20,11 +20,12 @@ export class RouteTable {
 
 	/** Sends a beacon that this phone signed. */
 	publishBeacon(beacon: VerifiedEvent<'beacon'>): void {
-		const { peers } = this.context;
+		const { peers, scheduler } = this.context;
 		const route = this.updateRoute(beacon, 0);
 		for (const peerId of peers.peerIds) {
-			const message = toMessage(route, this.linkBalancer.getDistancePenalty(peerId));
-			peers.sendMessage(peerId, message, { priority: 'control' });
+			scheduler.setTimer(this.linkBalancer.getBeaconDelayMs(peerId), () =>
+				peers.sendMessage(peerId, toMessage(route), { priority: 'control' }),
+			);
 		}
 	}
 

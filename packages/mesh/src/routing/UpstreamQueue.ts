@@ -5,6 +5,7 @@ import type { SendOptions } from '../group/GroupPeers';
 import { selectRandomItem } from '../topology/random';
 import type { SendStatus } from '../transport/MeshTransport';
 import type { Route } from './Route';
+import { UpstreamSelector } from './UpstreamSelector';
 
 export const MAX_QUEUED_VOTE_COUNT = 25_000;
 const AWAITED_RECEIPT_BOUNDS = { maxEntryCount: MAX_QUEUED_VOTE_COUNT, maxAgeMs: 600_000 };
@@ -17,7 +18,6 @@ const RECEIPT_TIMEOUT_MS = 5_000;
 
 /** Keeps the backlog field of a routed vote to one byte. */
 export const BACKLOG_UNIT_VOTE_COUNT = 64;
-const PEER_BACKLOG_BOUNDS = { maxEntryCount: 16, maxAgeMs: Infinity };
 
 interface RoutedVote {
 	body: Uint8Array;
@@ -32,7 +32,7 @@ interface RoutedVote {
 /** Sends votes toward one admin in order, and remembers each until its receipt passes. */
 export class UpstreamQueue {
 	private readonly votesByIdPrefix: BoundedMap<Hex, RoutedVote>;
-	private readonly backlogsByPeerId: BoundedMap<string, number>;
+	private readonly selector: UpstreamSelector;
 	private readonly queuedVotes = new Set<RoutedVote>();
 	private inFlightCount = 0;
 
@@ -41,15 +41,11 @@ export class UpstreamQueue {
 		private readonly route: Route,
 	) {
 		this.votesByIdPrefix = new BoundedMap(context.clock, AWAITED_RECEIPT_BOUNDS);
-		this.backlogsByPeerId = new BoundedMap(context.clock, PEER_BACKLOG_BOUNDS);
+		this.selector = new UpstreamSelector(context.clock);
 	}
 
 	getBacklog(): number {
-		return Math.floor(this.queuedVotes.size / BACKLOG_UNIT_VOTE_COUNT);
-	}
-
-	recordPeerBacklog(peerId: string, backlog: number): void {
-		this.backlogsByPeerId.set(peerId, backlog);
+		return Math.ceil(this.queuedVotes.size / BACKLOG_UNIT_VOTE_COUNT);
 	}
 
 	/** A vote that is still queued keeps its position and is sent once. */
@@ -73,16 +69,21 @@ export class UpstreamQueue {
 	}
 
 	/** Forgets the votes that a receipt lists. Returns the links that they came from. */
-	removeVotes(idPrefixes: readonly Hex[]): Set<string> {
-		const inboundPeerIds = new Set<string>();
+	applyReceipt(
+		idPrefixes: readonly Hex[],
+		sourcePeerId: string,
+		sourceBacklog: number,
+	): Set<string> {
+		const votes: RoutedVote[] = [];
 		for (const idPrefix of idPrefixes) {
 			const vote = this.votesByIdPrefix.get(idPrefix);
 			if (!vote) continue;
 			this.votesByIdPrefix.delete(idPrefix);
 			this.queuedVotes.delete(vote);
-			for (const peerId of vote.inboundPeerIds) inboundPeerIds.add(peerId);
+			votes.push(vote);
 		}
-		return inboundPeerIds;
+		this.selector.recordReceipt(sourcePeerId, votes.length, sourceBacklog);
+		return new Set(votes.flatMap((vote) => vote.inboundPeerIds));
 	}
 
 	/** Call this after each beacon. */
@@ -99,7 +100,7 @@ export class UpstreamQueue {
 	 */
 	private shouldRequeueVote({ outboundPeerId }: RoutedVote): boolean {
 		if (!outboundPeerId || this.context.peers.peerIds.has(outboundPeerId)) return false;
-		return !this.route.isCongested() || (this.backlogsByPeerId.get(outboundPeerId) ?? 0) > 0;
+		return !this.route.isCongested() || this.selector.hasBacklog(outboundPeerId);
 	}
 
 	/**
@@ -123,7 +124,7 @@ export class UpstreamQueue {
 	private sendQueuedVotes(): void {
 		const upstreamPeerIds = this.route.listUpstreamPeerIds();
 		for (const vote of this.queuedVotes) {
-			const peerId = selectRandomItem(upstreamPeerIds, this.context.random);
+			const peerId = this.selector.selectPeerId(upstreamPeerIds);
 			if (peerId === undefined || this.inFlightCount >= MAX_IN_FLIGHT_VOTE_COUNT) return;
 			this.queuedVotes.delete(vote);
 			this.inFlightCount++;
@@ -134,6 +135,7 @@ export class UpstreamQueue {
 	}
 
 	private sendVote(peerId: string, vote: RoutedVote, onStatus?: SendOptions['onStatus']): void {
+		this.selector.recordSentVote(peerId);
 		const backlog = this.getBacklog();
 		const header = { routeId: this.route.id, hopCount: vote.hopCount + 1, backlog };
 		const message = { kind: 'routedVote', ...header, body: vote.body } as const;

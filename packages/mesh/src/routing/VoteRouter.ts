@@ -64,8 +64,8 @@ export class VoteRouter {
 	): void {
 		const { peers } = this.context;
 		const queue = this.sendersByRouteId.get(getRouteId(receipt.authorKey))?.queue;
-		const inboundPeerIds = queue?.removeVotes(Object.values(receipt.payload).flat()) ?? [];
-		queue?.recordPeerBacklog(sourcePeerId, sourceBacklog);
+		const idPrefixes = Object.values(receipt.payload).flat();
+		const inboundPeerIds = queue?.applyReceipt(idPrefixes, sourcePeerId, sourceBacklog) ?? [];
 		const backlog = queue?.getBacklog() ?? 0;
 		const message = { kind: 'receipt', backlog, body: receipt.envelope.body } as const;
 		// The neighbours hold an unrouted vote too, and each would otherwise route its own copy.

@@ -1,5 +1,10 @@
 import { VirtualClock } from '../../../test/VirtualClock';
-import { LinkBalancer, MAX_PACING_DELAY_MS, PACING_STEP_MS } from '../LinkBalancer';
+import {
+	BEACON_DELAY_STEP_MS,
+	LinkBalancer,
+	MAX_PACING_DELAY_MS,
+	PACING_STEP_MS,
+} from '../LinkBalancer';
 
 let clock: VirtualClock;
 let peerIds: Set<string>;
@@ -48,20 +53,21 @@ describe('delayAcknowledgement', () => {
 	});
 });
 
-describe('getDistancePenalty', () => {
-	function listPenalties() {
-		return Array.from(peerIds, (peerId) => balancer.getDistancePenalty(peerId));
+describe('getBeaconDelayMs', () => {
+	function listDelaysMs() {
+		return Array.from(peerIds, (peerId) => balancer.getBeaconDelayMs(peerId));
 	}
 
-	it('is the number of times that a backlog exceeds the mean', () => {
-		balancer.recordBacklog('other', 5);
+	it('is one step for twice the mean backlog, and zero below the mean', () => {
+		balancer.recordBacklog('busiest', 20);
+		balancer.recordBacklog('other', 7);
 
-		expect(listPenalties()).toEqual([2, 0, 0]);
+		expect(listDelaysMs()).toEqual([BEACON_DELAY_STEP_MS, 0, 0]);
 	});
 
 	it('is zero for equal backlogs', () => {
 		for (const peerId of peerIds) balancer.recordBacklog(peerId, 19);
 
-		expect(listPenalties()).toEqual([0, 0, 0]);
+		expect(listDelaysMs()).toEqual([0, 0, 0]);
 	});
 });

@@ -1,4 +1,3 @@
-import { createSeededRandom } from '@hallvote/protocol/test/seededRandom';
 import { VirtualClock } from '../../../test/VirtualClock';
 import { MAX_QUEUED_VOTE_COUNT, UpstreamQueue } from '../UpstreamQueue';
 
@@ -16,8 +15,7 @@ beforeEach(() => {
 		sendMessage: (_peerId, { body }, { onStatus }) => sends.push({ body, onStatus }),
 	};
 	const route = { id: 1, isCongested: () => isCongested, listUpstreamPeerIds: () => [...peerIds] };
-	const context = { clock: new VirtualClock(0), random: createSeededRandom(1), peers };
-	queue = new UpstreamQueue(context, route);
+	queue = new UpstreamQueue({ clock: new VirtualClock(0), peers }, route);
 });
 
 function addVotes(voteNumbers: number[]) {
@@ -57,20 +55,20 @@ describe('while the admin is congested', () => {
 	});
 
 	it('requeues what it sent to a neighbour that left with a backlog', () => {
-		queue.recordPeerBacklog('first', 1);
+		queue.applyReceipt([], 'first', 1);
 
 		expect(replaceUpstream('second')).toEqual([1, 2]);
 	});
 
 	it('does not requeue what it sent to a neighbour that left with no backlog', () => {
-		queue.recordPeerBacklog('first', 1);
-		queue.recordPeerBacklog('first', 0);
+		queue.applyReceipt([], 'first', 1);
+		queue.applyReceipt([], 'first', 0);
 
 		expect(replaceUpstream('second')).toEqual([]);
 	});
 
 	it('does not requeue what it sent to a neighbour that has a backlog and stays', () => {
-		queue.recordPeerBacklog('first', 1);
+		queue.applyReceipt([], 'first', 1);
 
 		expect(replaceUpstream('first')).toEqual([]);
 	});

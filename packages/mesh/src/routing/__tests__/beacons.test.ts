@@ -5,6 +5,7 @@ import {
 	MAX_SMALL_GROUP_VOTER_COUNT,
 	VOTE_RATE_WINDOW_MS,
 } from '../BeaconSender';
+import { BEACON_DELAY_STEP_MS } from '../LinkBalancer';
 import { getRouteId, ROUTE_LIFETIME_MS } from '../Route';
 
 let network: TestMesh;
@@ -119,7 +120,7 @@ it('does not forward a beacon that a member signed', async () => {
 	expect(member.listSentMessages('beacon', admin)).toEqual([]);
 });
 
-it('gives a greater distance to the neighbour with the backlog', async () => {
+it('sends a beacon later to the neighbour with the backlog', async () => {
 	const idlePhone = network.addPhone();
 	await network.connectPhones(admin, idlePhone);
 	const routeId = getRouteId(admin.group.adminKeyPair.publicKey);
@@ -128,10 +129,11 @@ it('gives a greater distance to the neighbour with the backlog', async () => {
 	member.injectMessage({ kind: 'routedVote', routeId, hopCount: 1, backlog: 9, body });
 	await network.deliverMessages();
 	admin.publishEvent(network.createAdminAddEvent(network.addPhone()));
-	await network.deliverMessages();
+	await network.clock.advanceTime(BEACON_DELAY_STEP_MS / 2);
 
-	expect(admin.listSentMessages('beacon', member).at(-1).distance).toBe(1);
-	expect(admin.listSentMessages('beacon', idlePhone).at(-1).distance).toBe(0);
+	expect([member, idlePhone].map((phone) => listBeacons(phone).length)).toEqual([1, 2]);
+	await network.deliverMessages();
+	expect(listBeacons(member)).toHaveLength(2);
 });
 
 it('passes on a beacon whose sender claims the largest possible distance', async () => {
