@@ -72,6 +72,8 @@ export class HallvotePolicy implements ForwardingPolicy {
 				return this.handleReceipt(peerId, message);
 			case 'tunnel':
 				return this.adminTunnel.handleMessage(message);
+			case 'queueState':
+				return this.voteRouter.recordQueueState(peerId, message);
 		}
 	}
 
@@ -127,12 +129,9 @@ export class HallvotePolicy implements ForwardingPolicy {
 	}
 
 	/** Bypasses the seen set, because the answer to a retry can equal the earlier receipt. */
-	private async handleReceipt(
-		peerId: string,
-		{ backlog, body }: MeshMessage<'receipt'>,
-	): Promise<void> {
+	private async handleReceipt(peerId: string, { body }: MeshMessage<'receipt'>): Promise<void> {
 		const receipt = await this.receiveEvent({ type: 'vote.receipt', body });
-		if (receipt?.type === 'vote.receipt') this.voteRouter.returnReceipt(receipt, peerId, backlog);
+		if (receipt?.type === 'vote.receipt') this.voteRouter.returnReceipt(receipt, peerId);
 	}
 
 	/** Returns undefined unless the event is valid. */

@@ -34,9 +34,11 @@ interface MessageContents {
 	beacon: { distance: number; body: Uint8Array };
 	/** `backlog` is the length of the sender's queue, in units of `BACKLOG_UNIT_VOTE_COUNT`. */
 	routedVote: { routeId: number; hopCount: number; backlog: number; body: Uint8Array };
-	receipt: { backlog: number; body: Uint8Array };
+	receipt: { body: Uint8Array };
 	/** Carries an encoded `event`, `digest` or `request` from one admin to another. */
 	tunnel: { routeId: number; returnRouteId: number; hopCount: number; payload: Uint8Array };
+	/** Whether votes for one admin are waiting in the sender's queue. */
+	queueState: { routeId: number; hasBacklog: boolean };
 }
 
 type MessageKind = keyof MessageContents;
@@ -54,6 +56,7 @@ const MESSAGE_KINDS: readonly MessageKind[] = [
 	'routedVote',
 	'receipt',
 	'tunnel',
+	'queueState',
 ];
 
 function toLogIdField(logId: string): Uint8Array | null {
@@ -80,11 +83,13 @@ function toFields(message: MeshMessage): unknown[] {
 		case 'beacon':
 			return [message.distance, message.body];
 		case 'receipt':
-			return [message.backlog, message.body];
+			return [message.body];
 		case 'routedVote':
 			return [message.routeId, message.hopCount, message.backlog, message.body];
 		case 'tunnel':
 			return [message.routeId, message.returnRouteId, message.hopCount, message.payload];
+		case 'queueState':
+			return [message.routeId, message.hasBacklog];
 	}
 }
 
@@ -137,7 +142,7 @@ const SCHEMAS: { [Kind in MessageKind]: Schema<MessageContents[Kind]> } = {
 		[integer, integer, integer, bytes],
 		([routeId, hopCount, backlog, body]) => ({ routeId, hopCount, backlog, body }),
 	),
-	receipt: createTupleSchema([integer, bytes], ([backlog, body]) => ({ backlog, body })),
+	receipt: createTupleSchema([bytes], ([body]) => ({ body })),
 	tunnel: createTupleSchema(
 		[integer, integer, integer, bytes],
 		([routeId, returnRouteId, hopCount, payload]) => ({
@@ -147,6 +152,10 @@ const SCHEMAS: { [Kind in MessageKind]: Schema<MessageContents[Kind]> } = {
 			payload,
 		}),
 	),
+	queueState: createTupleSchema([integer, v.boolean()], ([routeId, hasBacklog]) => ({
+		routeId,
+		hasBacklog,
+	})),
 };
 
 const fieldListSchema = v.instance(Array);

@@ -35,6 +35,6 @@ export class ReceiptBatcher {
 		const receipt = await group.getAdmin()?.createReceipt(batch.votes);
 		if (!receipt) return;
 		const { body } = receipt.envelope;
-		peers.sendMessage(peerId, { kind: 'receipt', backlog: 0, body }, { priority: 'receipt' });
+		peers.sendMessage(peerId, { kind: 'receipt', body }, { priority: 'receipt' });
 	}
 }

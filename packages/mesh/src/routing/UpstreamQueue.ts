@@ -5,7 +5,7 @@ import type { SendOptions } from '../group/GroupPeers';
 import { selectRandomItem } from '../topology/random';
 import type { SendStatus } from '../transport/MeshTransport';
 import type { Route } from './Route';
-import { UpstreamSelector } from './UpstreamSelector';
+import type { UpstreamSelector } from './UpstreamSelector';
 
 export const MAX_QUEUED_VOTE_COUNT = 25_000;
 const AWAITED_RECEIPT_BOUNDS = { maxEntryCount: MAX_QUEUED_VOTE_COUNT, maxAgeMs: 600_000 };
@@ -17,7 +17,9 @@ export const MAX_IN_FLIGHT_VOTE_COUNT = 32;
 const RECEIPT_TIMEOUT_MS = 5_000;
 
 /** Keeps the backlog field of a routed vote to one byte. */
-export const BACKLOG_UNIT_VOTE_COUNT = 64;
+const BACKLOG_UNIT_VOTE_COUNT = 64;
+/** A backlog is announced when the queue reaches this length, and ends when the queue is empty. */
+export const BACKLOG_START_VOTE_COUNT = 16;
 
 interface RoutedVote {
 	body: Uint8Array;
@@ -32,20 +34,16 @@ interface RoutedVote {
 /** Sends votes toward one admin in order, and remembers each until its receipt passes. */
 export class UpstreamQueue {
 	private readonly votesByIdPrefix: BoundedMap<Hex, RoutedVote>;
-	private readonly selector: UpstreamSelector;
 	private readonly queuedVotes = new Set<RoutedVote>();
 	private inFlightCount = 0;
+	private hasBacklog = false;
 
 	constructor(
 		private readonly context: GroupContext,
 		private readonly route: Route,
+		private readonly selector: UpstreamSelector,
 	) {
 		this.votesByIdPrefix = new BoundedMap(context.clock, AWAITED_RECEIPT_BOUNDS);
-		this.selector = new UpstreamSelector(context.clock);
-	}
-
-	getBacklog(): number {
-		return Math.ceil(this.queuedVotes.size / BACKLOG_UNIT_VOTE_COUNT);
 	}
 
 	/** A vote that is still queued keeps its position and is sent once. */
@@ -69,11 +67,7 @@ export class UpstreamQueue {
 	}
 
 	/** Forgets the votes that a receipt lists. Returns the links that they came from. */
-	applyReceipt(
-		idPrefixes: readonly Hex[],
-		sourcePeerId: string,
-		sourceBacklog: number,
-	): Set<string> {
+	applyReceipt(idPrefixes: readonly Hex[], sourcePeerId: string): Set<string> {
 		const votes: RoutedVote[] = [];
 		for (const idPrefix of idPrefixes) {
 			const vote = this.votesByIdPrefix.get(idPrefix);
@@ -82,7 +76,7 @@ export class UpstreamQueue {
 			this.queuedVotes.delete(vote);
 			votes.push(vote);
 		}
-		this.selector.recordReceipt(sourcePeerId, votes.length, sourceBacklog);
+		this.selector.recordReceipt(sourcePeerId, votes.length);
 		return new Set(votes.flatMap((vote) => vote.inboundPeerIds));
 	}
 
@@ -125,18 +119,27 @@ export class UpstreamQueue {
 		const upstreamPeerIds = this.route.listUpstreamPeerIds();
 		for (const vote of this.queuedVotes) {
 			const peerId = this.selector.selectPeerId(upstreamPeerIds);
-			if (peerId === undefined || this.inFlightCount >= MAX_IN_FLIGHT_VOTE_COUNT) return;
+			if (peerId === undefined || this.inFlightCount >= MAX_IN_FLIGHT_VOTE_COUNT) break;
 			this.queuedVotes.delete(vote);
 			this.inFlightCount++;
 			vote.outboundPeerId = peerId;
 			vote.sendTimeMs = this.context.clock.getMonotonicTimeMs();
 			this.sendVote(peerId, vote, (status) => this.handleSendStatus(status));
 		}
+		this.announceQueueState();
+	}
+
+	private announceQueueState(): void {
+		const hasBacklog = this.queuedVotes.size >= (this.hasBacklog ? 1 : BACKLOG_START_VOTE_COUNT);
+		if (hasBacklog === this.hasBacklog) return;
+		this.hasBacklog = hasBacklog;
+		const message = { kind: 'queueState', routeId: this.route.id, hasBacklog } as const;
+		this.context.peers.broadcastMessage(message, { priority: 'control' });
 	}
 
 	private sendVote(peerId: string, vote: RoutedVote, onStatus?: SendOptions['onStatus']): void {
 		this.selector.recordSentVote(peerId);
-		const backlog = this.getBacklog();
+		const backlog = Math.floor(this.queuedVotes.size / BACKLOG_UNIT_VOTE_COUNT);
 		const header = { routeId: this.route.id, hopCount: vote.hopCount + 1, backlog };
 		const message = { kind: 'routedVote', ...header, body: vote.body } as const;
 		this.context.peers.sendMessage(peerId, message, { priority: 'routedVote', onStatus });

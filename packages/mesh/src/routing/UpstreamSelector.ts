@@ -1,44 +1,46 @@
 import { BoundedMap } from '../BoundedMap';
 import type { Clock } from '../environment';
+import { preferItems } from '../topology/preferItems';
 
-const LOAD_BOUNDS = { maxEntryCount: 16, maxAgeMs: Infinity };
+/** The current neighbours, and the most recent ones that have left. */
+const PEER_BOUNDS = { maxEntryCount: 16, maxAgeMs: Infinity };
 
-interface UpstreamLoad {
-	/** The votes sent to this neighbour, less those that it has returned a receipt for. */
-	unansweredVoteCount: number;
-	/** As its latest receipt reported. */
-	backlog: number;
-}
-
-/** Tracks how each upstream answers, so that votes avoid one that is slow or drops them. */
+/** Tracks the upstreams toward one admin, so that votes avoid one that is slow or drops them. */
 export class UpstreamSelector {
-	private readonly loadsByPeerId: BoundedMap<string, UpstreamLoad>;
+	/** The votes sent to each neighbour, less those that it has returned a receipt for. */
+	private readonly unansweredCountsByPeerId: BoundedMap<string, number>;
+	private readonly hasBacklogByPeerId: BoundedMap<string, boolean>;
 
 	constructor(clock: Clock) {
-		this.loadsByPeerId = new BoundedMap(clock, LOAD_BOUNDS);
+		this.unansweredCountsByPeerId = new BoundedMap(clock, PEER_BOUNDS);
+		this.hasBacklogByPeerId = new BoundedMap(clock, PEER_BOUNDS);
 	}
 
-	/** Returns the first of `peerIds` that has the fewest unanswered votes. */
-	selectPeerId(peerIds: readonly string[]): string | undefined {
-		const counts = peerIds.map((peerId) => this.getLoad(peerId).unansweredVoteCount);
-		return peerIds[counts.indexOf(Math.min(...counts))];
+	/** Prefers no backlog, then fewer unanswered votes, then a lower index in `peerIds`. */
+	selectPeerId(peerIds: string[]): string | undefined {
+		const candidateIds = preferItems(peerIds, (peerId) => !this.hasBacklog(peerId));
+		const counts = candidateIds.map((peerId) => this.getUnansweredCount(peerId));
+		return candidateIds[counts.indexOf(Math.min(...counts))];
 	}
 
 	hasBacklog(peerId: string): boolean {
-		return this.getLoad(peerId).backlog > 0;
+		return this.hasBacklogByPeerId.get(peerId) ?? false;
+	}
+
+	recordQueueState(peerId: string, hasBacklog: boolean): void {
+		this.hasBacklogByPeerId.set(peerId, hasBacklog);
 	}
 
 	recordSentVote(peerId: string): void {
-		const load = this.getLoad(peerId);
-		this.loadsByPeerId.set(peerId, { ...load, unansweredVoteCount: load.unansweredVoteCount + 1 });
+		this.unansweredCountsByPeerId.set(peerId, this.getUnansweredCount(peerId) + 1);
 	}
 
-	recordReceipt(peerId: string, voteCount: number, backlog: number): void {
-		const unansweredVoteCount = Math.max(0, this.getLoad(peerId).unansweredVoteCount - voteCount);
-		this.loadsByPeerId.set(peerId, { unansweredVoteCount, backlog });
+	recordReceipt(peerId: string, voteCount: number): void {
+		const unansweredCount = Math.max(0, this.getUnansweredCount(peerId) - voteCount);
+		this.unansweredCountsByPeerId.set(peerId, unansweredCount);
 	}
 
-	private getLoad(peerId: string): UpstreamLoad {
-		return this.loadsByPeerId.get(peerId) ?? { unansweredVoteCount: 0, backlog: 0 };
+	private getUnansweredCount(peerId: string): number {
+		return this.unansweredCountsByPeerId.get(peerId) ?? 0;
 	}
 }

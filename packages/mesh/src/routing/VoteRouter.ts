@@ -9,8 +9,10 @@ import { getRouteId, MAX_ROUTED_HOP_COUNT, type Route } from './Route';
 import type { RouteTable } from './RouteTable';
 import type { UnroutedVoteTracker } from './UnroutedVoteTracker';
 import { UpstreamQueue } from './UpstreamQueue';
+import { UpstreamSelector } from './UpstreamSelector';
 
 interface RouteSender {
+	selector: UpstreamSelector;
 	queue: UpstreamQueue;
 	retryScheduler: RetryScheduler;
 }
@@ -57,17 +59,12 @@ export class VoteRouter {
 		}
 	}
 
-	returnReceipt(
-		receipt: VerifiedEvent<'vote.receipt'>,
-		sourcePeerId: string,
-		sourceBacklog: number,
-	): void {
+	returnReceipt(receipt: VerifiedEvent<'vote.receipt'>, sourcePeerId: string): void {
 		const { peers } = this.context;
 		const queue = this.sendersByRouteId.get(getRouteId(receipt.authorKey))?.queue;
 		const idPrefixes = Object.values(receipt.payload).flat();
-		const inboundPeerIds = queue?.applyReceipt(idPrefixes, sourcePeerId, sourceBacklog) ?? [];
-		const backlog = queue?.getBacklog() ?? 0;
-		const message = { kind: 'receipt', backlog, body: receipt.envelope.body } as const;
+		const inboundPeerIds = queue?.applyReceipt(idPrefixes, sourcePeerId) ?? [];
+		const message = { kind: 'receipt', body: receipt.envelope.body } as const;
 		// The neighbours hold an unrouted vote too, and each would otherwise route its own copy.
 		if (this.unroutedVotes.removeConfirmedVotes(receipt)) {
 			peers.broadcastMessage(message, { priority: 'receipt' }, sourcePeerId);
@@ -76,9 +73,18 @@ export class VoteRouter {
 		}
 	}
 
+	recordQueueState(peerId: string, { routeId, hasBacklog }: MeshMessage<'queueState'>): void {
+		this.sendersByRouteId.get(routeId)?.selector.recordQueueState(peerId, hasBacklog);
+	}
+
 	private addSender(route: Route): RouteSender {
-		const queue = new UpstreamQueue(this.context, route);
-		const sender = { queue, retryScheduler: new RetryScheduler(this.context, route, queue) };
+		const selector = new UpstreamSelector(this.context.clock);
+		const queue = new UpstreamQueue(this.context, route, selector);
+		const sender = {
+			selector,
+			queue,
+			retryScheduler: new RetryScheduler(this.context, route, queue),
+		};
 		this.sendersByRouteId.set(route.id, sender);
 		return sender;
 	}

@@ -17,7 +17,8 @@ const MESSAGES: MeshMessage[] = [
 	{ kind: 'request', queries: [query, { ...query, heldIdPrefixes: null }] },
 	{ kind: 'beacon', distance: 4, body },
 	{ kind: 'routedVote', routeId: 0xffffffff, hopCount: 1, backlog: 2, body },
-	{ kind: 'receipt', backlog: 2, body },
+	{ kind: 'receipt', body },
+	{ kind: 'queueState', routeId: 7, hasBacklog: true },
 	{ kind: 'tunnel', routeId: 1, returnRouteId: 2, hopCount: 3, payload: body },
 ];
 

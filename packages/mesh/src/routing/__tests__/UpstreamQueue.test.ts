@@ -1,9 +1,11 @@
 import { VirtualClock } from '../../../test/VirtualClock';
 import { MAX_QUEUED_VOTE_COUNT, UpstreamQueue } from '../UpstreamQueue';
+import { UpstreamSelector } from '../UpstreamSelector';
 
 let peerIds: Set<string>;
 let sends;
 let isCongested: boolean;
+let selector: UpstreamSelector;
 let queue: UpstreamQueue;
 
 beforeEach(() => {
@@ -12,10 +14,13 @@ beforeEach(() => {
 	isCongested = false;
 	const peers = {
 		peerIds,
+		broadcastMessage: () => {},
 		sendMessage: (_peerId, { body }, { onStatus }) => sends.push({ body, onStatus }),
 	};
 	const route = { id: 1, isCongested: () => isCongested, listUpstreamPeerIds: () => [...peerIds] };
-	queue = new UpstreamQueue({ clock: new VirtualClock(0), peers }, route);
+	const clock = new VirtualClock(0);
+	selector = new UpstreamSelector(clock);
+	queue = new UpstreamQueue({ clock, peers }, route, selector);
 });
 
 function addVotes(voteNumbers: number[]) {
@@ -55,20 +60,20 @@ describe('while the admin is congested', () => {
 	});
 
 	it('requeues what it sent to a neighbour that left with a backlog', () => {
-		queue.applyReceipt([], 'first', 1);
+		selector.recordQueueState('first', true);
 
 		expect(replaceUpstream('second')).toEqual([1, 2]);
 	});
 
 	it('does not requeue what it sent to a neighbour that left with no backlog', () => {
-		queue.applyReceipt([], 'first', 1);
-		queue.applyReceipt([], 'first', 0);
+		selector.recordQueueState('first', true);
+		selector.recordQueueState('first', false);
 
 		expect(replaceUpstream('second')).toEqual([]);
 	});
 
 	it('does not requeue what it sent to a neighbour that has a backlog and stays', () => {
-		queue.applyReceipt([], 'first', 1);
+		selector.recordQueueState('first', true);
 
 		expect(replaceUpstream('first')).toEqual([]);
 	});
