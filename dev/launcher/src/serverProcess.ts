@@ -44,7 +44,7 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
 	let hasExited = false;
 	void subprocess.then(() => (hasExited = true));
 
-	async function stop(): Promise<void> {
+	async function stopServer(): Promise<void> {
 		subprocess.kill();
 		await subprocess;
 	}
@@ -56,10 +56,10 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
 			timeout: READINESS_TIMEOUT_MS,
 		});
 	} catch {
-		await stop();
+		await stopServer();
 	}
 	if (hasExited) {
 		throw new StartupError(`${readinessUrl} never answered 200. See the [${name}] lines above.`);
 	}
-	return { stop };
+	return { stop: stopServer };
 }

@@ -70,10 +70,10 @@ export async function startHeadlessPhone(
 	const state: EngineState = { groups: {}, connectivity: {}, polls: {}, tallies: {} };
 	engine.subscribe((update) => applyUpdate(state, update));
 
-	async function stop(): Promise<void> {
+	async function stopPhone(): Promise<void> {
 		await engine.stop();
 		adapter.dispose();
 	}
 
-	return { engine, state, settingsStore, meshGroups, stop };
+	return { engine, state, settingsStore, meshGroups, stop: stopPhone };
 }
